@@ -1,0 +1,12 @@
+export function calculateSum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0)
+}
+
+/** Returns null for an empty list. */
+export function calculateMean(values: readonly number[]): number | null {
+  return values.length === 0 ? null : calculateSum(values) / values.length
+}
+
+export function clampToRange(value: number, range: { min: number, max: number }): number {
+  return Math.min(range.max, Math.max(range.min, value))
+}

@@ -1,0 +1,8 @@
+/** The subset of MMKV that the stores use. A failed `set` throws. */
+export interface KeyValueStorage {
+  getString: (key: string) => string | undefined
+  set: (key: string, value: string) => void
+  remove: (key: string) => void
+  getAllKeys: () => string[]
+  clearAll: () => void
+}

@@ -1,0 +1,78 @@
+import type { SourceSamples } from './group-samples'
+import type { HealthDays, HealthOrigin, SourceDay } from './health-days'
+import type { HealthSample, HrvMethod } from './health-sample'
+import type { HeartReading, TimeSpan } from './heart-readings'
+import type { NightSpan } from './nights'
+import type { SessionDraft } from '@/domain/logbook/sessions'
+import { MS_PER_DAY, toDateKey } from '@/domain/dates'
+import { getSessionWindow } from '@/domain/logbook/sessions'
+import { groupSamplesBySource } from './group-samples'
+import { hasValues } from './health-days'
+import { calculateNightHrv, findLatestEndingReading, groupReadingsByDay } from './heart-readings'
+import { findNights } from './nights'
+import { selectSleepSource } from './series'
+
+export interface AggregationInput {
+  samples: readonly HealthSample[]
+  /** Heart samples that start inside one of these are excluded. */
+  sessions: readonly SessionDraft[]
+  origin: HealthOrigin
+}
+
+/** One source's nights and heart readings by day number. */
+interface IndexedSource extends Record<HrvMethod | 'rhr', Map<number, HeartReading[]>> {
+  sourceId: string
+  sourceName: string
+  nights: Map<number, NightSpan>
+}
+
+function indexSource(source: SourceSamples, sortedSessionWindows: readonly TimeSpan[]): IndexedSource {
+  return {
+    sourceId: source.sourceId,
+    sourceName: source.sourceName ?? source.sourceId,
+    nights: findNights(source.sleep),
+    sdnn: groupReadingsByDay(source.sdnn, sortedSessionWindows),
+    rmssd: groupReadingsByDay(source.rmssd, sortedSessionWindows),
+    rhr: groupReadingsByDay(source.rhr, sortedSessionWindows),
+  }
+}
+
+function aggregateDay(sources: readonly IndexedSource[], dayNumber: number, origin: HealthOrigin): SourceDay[] {
+  const withoutHrv = sources.map(({ sourceId, sourceName, nights, rhr }): SourceDay => {
+    const rhrReadings = rhr.get(dayNumber)
+    const rhrReading = rhrReadings && findLatestEndingReading(rhrReadings)
+    return {
+      origin,
+      sourceId,
+      sourceName,
+      night: nights.get(dayNumber)?.night ?? null,
+      sdnnMs: null,
+      rmssdMs: null,
+      rhr: rhrReading ? { bpm: rhrReading.value, endMs: rhrReading.endMs } : null,
+    }
+  })
+  // Every source's HRV uses the winning night, so a chest strap that records no sleep still gets one.
+  const sleepSourceId = selectSleepSource(withoutHrv)?.sourceId
+  const night = sources.find(({ sourceId }) => sourceId === sleepSourceId)?.nights.get(dayNumber)
+  return sources
+    .map(({ sdnn, rmssd }, index) => ({
+      ...withoutHrv[index]!,
+      sdnnMs: calculateNightHrv(sdnn, dayNumber, night),
+      rmssdMs: calculateNightHrv(rmssd, dayNumber, night),
+    }))
+    .filter(hasValues)
+}
+
+/** Reduces raw samples to each source's values per date. Sample order and duplicates have no effect. */
+export function aggregateSamples({ samples, sessions, origin }: AggregationInput): HealthDays {
+  const sessionWindows = sessions.map(getSessionWindow).sort((left, right) => left.startMs - right.startMs)
+  const sources = groupSamplesBySource(samples).map(source => indexSource(source, sessionWindows))
+  const dayNumbers = new Set(sources.flatMap(({ nights, sdnn, rmssd, rhr }) => [...nights.keys(), ...sdnn.keys(), ...rmssd.keys(), ...rhr.keys()]))
+  const days: HealthDays = {}
+  for (const dayNumber of dayNumbers) {
+    const sourceDays = aggregateDay(sources, dayNumber, origin)
+    if (sourceDays.length > 0)
+      days[toDateKey(dayNumber * MS_PER_DAY, 0)] = sourceDays
+  }
+  return days
+}

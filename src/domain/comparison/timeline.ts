@@ -1,0 +1,46 @@
+import type { ComparedWeek } from './compared-weeks'
+import type { SeriesColumn } from './series-columns'
+import type { WeekGroups } from './week-groups'
+import type { DateKey } from '@/domain/dates'
+import type { HealthDays } from '@/domain/health/health-days'
+import type { Metric } from '@/domain/health/series'
+import { addDays, DAYS_PER_WEEK, listDates } from '@/domain/dates'
+import { listValuesBefore, readSeriesColumns, RECENT_DAY_COUNT } from './series-columns'
+import { addWeek, EMPTY_GROUPS } from './week-groups'
+
+export interface ComparedColumn extends SeriesColumn {
+  /** `groupsByWeekCount[n]` covers the first `n` weeks, so each week's report costs one step, not one pass. */
+  groupsByWeekCount: WeekGroups[]
+}
+
+/** Finished weeks with the health values of `dayCount` days, which start 28 days before the first week. */
+export interface Timeline {
+  weeks: readonly ComparedWeek[]
+  endDate: DateKey
+  dayCount: number
+  columns: Record<Metric, ComparedColumn[]>
+}
+
+/** Returns the index of the day after the week's Sunday. */
+export function getWeekEndIndex(weekIndex: number): number {
+  return RECENT_DAY_COUNT + (weekIndex + 1) * DAYS_PER_WEEK
+}
+
+export function listComparedValues(column: SeriesColumn, week: ComparedWeek, weekIndex: number): number[] {
+  return listValuesBefore(column, getWeekEndIndex(weekIndex), week.comparedDayCount)
+}
+
+function accumulateWeeks(column: SeriesColumn, weeks: readonly ComparedWeek[]): ComparedColumn {
+  const groupsByWeekCount = [EMPTY_GROUPS]
+  weeks.forEach((week, weekIndex) => {
+    groupsByWeekCount.push(addWeek(groupsByWeekCount[weekIndex]!, week, listComparedValues(column, week, weekIndex)))
+  })
+  return { ...column, groupsByWeekCount }
+}
+
+/** `endDate` is on or after the Sunday of the last of `weeks`. */
+export function createTimeline(weeks: readonly ComparedWeek[], days: HealthDays, endDate: DateKey): Timeline {
+  const dates = listDates(addDays(weeks[0]?.weekStart ?? endDate, -RECENT_DAY_COUNT), endDate)
+  const readColumns = (metric: Metric): ComparedColumn[] => readSeriesColumns(days, dates, metric).map(column => accumulateWeeks(column, weeks))
+  return { weeks, endDate, dayCount: dates.length, columns: { hrv: readColumns('hrv'), rhr: readColumns('rhr'), sleep: readColumns('sleep') } }
+}

@@ -2,9 +2,10 @@ import { z } from 'zod'
 
 import { enrollmentRowSchema, instantSchema, profileSchema, sessionRowSchema } from './records'
 
-/** The most enrollments plus sessions in one sync request or response. */
+/** The most enrollments plus sessions in one sync request, and the most rows in one page of a response. */
 export const SYNC_PAGE_SIZE = 500
 export const CODE_LENGTH = 6
+export const CODE_LIFETIME_MINUTES = 10
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
 export const codeSchema = z.string().max(32).overwrite(code => code.replace(/[\s-]/g, '')).regex(new RegExp(`^\\d{${CODE_LENGTH}}$`))
@@ -29,7 +30,16 @@ export const syncRequestSchema = z.object({ lastSyncAt: instantSchema.nullable()
  * A response acknowledges every row of the request. It holds one page of the rows changed after the
  * request's cursor, plus the server's version of each uploaded row that did not win.
  */
-export const syncResponseSchema = z.object({ lastSyncAt: instantSchema, hasMore: z.boolean(), ...rowSetFields })
+export const syncResponseSchema = z.object({
+  lastSyncAt: instantSchema,
+  hasMore: z.boolean(),
+  /**
+   * Present when the request's cursor was ahead of the account's, as after a database restore. The page
+   * starts at the first row, and the server may lack rows that it has acknowledged.
+   */
+  isCursorReset: z.literal(true).optional(),
+  ...rowSetFields,
+})
 
 export const errorCodeSchema = z.enum([
   'invalid_request',

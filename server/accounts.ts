@@ -1,0 +1,33 @@
+import type { Database } from './database/schema'
+
+/** An account's sync state at one moment. */
+export interface Account {
+  id: string
+  /** The account's cursor. Every write to its rows increases it. */
+  lastSyncAt: Date
+  liveRowCount: number
+  /** Live rows plus tombstones. */
+  rowCount: number
+}
+
+export const ACCOUNT_COLUMNS = ['id', 'last_sync_at as lastSyncAt', 'live_row_count as liveRowCount', 'row_count as rowCount'] as const
+
+export function findAccount(database: Database, accountId: string): Promise<Account | undefined> {
+  return database.selectFrom('accounts').select(ACCOUNT_COLUMNS).where('id', '=', accountId).executeTakeFirst()
+}
+
+/** Returns the account's id. */
+export async function findOrCreateAccount(database: Database, email: string, nowMs: number): Promise<string> {
+  const account = await database.insertInto('accounts')
+    .values({ email, last_sync_at: new Date(nowMs) })
+    // Unlike DO NOTHING, an update returns the existing row.
+    .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow()
+  return account.id
+}
+
+/** The delete cascades to the account's rows and tokens. */
+export async function deleteAccount(database: Database, accountId: string): Promise<void> {
+  await database.deleteFrom('accounts').where('id', '=', accountId).execute()
+}

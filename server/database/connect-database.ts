@@ -1,0 +1,26 @@
+import type { PoolConfig } from 'pg'
+import type { Database } from './schema'
+import { Kysely, PostgresDialect } from 'kysely'
+import { Pool } from 'pg'
+
+const CONNECTION_TIMEOUT_MS = 5000
+/** Also retires a connection whose peer vanished without closing it, as in a failover. */
+const CONNECTION_LIFETIME_SECONDS = 300
+
+/** pg emits `error` when a connection drops, which ends a process that has no listener. */
+function ignoreConnectionError(): void {
+  // The affected query rejects with the same error, and the pool opens a new connection.
+}
+
+/** Connections open on first use, and again after PostgreSQL restarts. */
+export function connectDatabase(databaseUrl: string, poolConfig: PoolConfig = {}): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+    ...poolConfig,
+  })
+  pool.on('error', ignoreConnectionError)
+  pool.on('connect', client => client.on('error', ignoreConnectionError))
+  return new Kysely({ dialect: new PostgresDialect({ pool }) })
+}

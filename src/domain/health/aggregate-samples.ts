@@ -4,13 +4,13 @@ import type { HealthSample, HrvMethod } from './health-sample'
 import type { HeartReading, TimeSpan } from './heart-readings'
 import type { NightSpan } from './nights'
 import type { SessionDraft } from '@/domain/logbook/sessions'
-import { MS_PER_DAY, toDateKey } from '@/domain/dates'
 import { getSessionWindow } from '@/domain/logbook/sessions'
 import { groupSamplesBySource } from './group-samples'
 import { hasValues } from './health-days'
 import { calculateNightHrv, findLatestEndingReading, groupReadingsByDay } from './heart-readings'
 import { findNights } from './nights'
 import { selectSleepSource } from './series'
+import { dayNumberToDate } from './wall-clock'
 
 export interface AggregationInput {
   samples: readonly HealthSample[]
@@ -63,16 +63,21 @@ function aggregateDay(sources: readonly IndexedSource[], dayNumber: number, orig
     .filter(hasValues)
 }
 
-/** Reduces raw samples to each source's values per date. Sample order and duplicates have no effect. */
-export function aggregateSamples({ samples, sessions, origin }: AggregationInput): HealthDays {
+/** Continues `aggregateSamples` from samples that are already grouped. */
+export function aggregateSources(sourceSamples: readonly SourceSamples[], sessions: readonly SessionDraft[], origin: HealthOrigin): HealthDays {
   const sessionWindows = sessions.map(getSessionWindow).sort((left, right) => left.startMs - right.startMs)
-  const sources = groupSamplesBySource(samples).map(source => indexSource(source, sessionWindows))
+  const sources = sourceSamples.map(source => indexSource(source, sessionWindows))
   const dayNumbers = new Set(sources.flatMap(({ nights, sdnn, rmssd, rhr }) => [...nights.keys(), ...sdnn.keys(), ...rmssd.keys(), ...rhr.keys()]))
   const days: HealthDays = {}
   for (const dayNumber of dayNumbers) {
     const sourceDays = aggregateDay(sources, dayNumber, origin)
     if (sourceDays.length > 0)
-      days[toDateKey(dayNumber * MS_PER_DAY, 0)] = sourceDays
+      days[dayNumberToDate(dayNumber)] = sourceDays
   }
   return days
+}
+
+/** Reduces raw samples to each source's values per date. Sample order and duplicates have no effect. */
+export function aggregateSamples({ samples, sessions, origin }: AggregationInput): HealthDays {
+  return aggregateSources(groupSamplesBySource(samples), sessions, origin)
 }

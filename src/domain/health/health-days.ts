@@ -37,3 +37,7 @@ export type HealthDays = Record<DateKey, SourceDay[]>
 export function hasValues({ night, sdnnMs, rmssdMs, rhr }: SourceDay): boolean {
   return night !== null || sdnnMs !== null || rmssdMs !== null || rhr !== null
 }
+
+export function isSameSource(left: Pick<SourceDay, 'origin' | 'sourceId'>, right: Pick<SourceDay, 'origin' | 'sourceId'>): boolean {
+  return left.sourceId === right.sourceId && left.origin === right.origin
+}

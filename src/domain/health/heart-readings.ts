@@ -5,7 +5,7 @@ import { getDayNumber, toWallClockMs } from './wall-clock'
 export const HRV_LIMITS_MS = { min: 1, max: 500 } as const
 export const RHR_LIMITS_BPM = { min: 25, max: 150 } as const
 
-const MORNING_END_MS = 10 * MS_PER_HOUR
+export const MORNING_END_MS = 10 * MS_PER_HOUR
 
 export interface TimeSpan {
   startMs: number

@@ -1,6 +1,7 @@
 import type { HealthDays, HealthOrigin, Night, SourceDay } from './health-days'
 import type { HrvMethod } from './health-sample'
 import type { DateKey } from '@/domain/dates'
+import { isSameSource } from './health-days'
 
 export const METRICS = ['hrv', 'rhr', 'sleep'] as const
 export type Metric = typeof METRICS[number]
@@ -49,7 +50,7 @@ function getSourceValue(sourceDay: SourceDay, metric: Metric, method: HrvMethod 
 
 /** Returns the value of `series` on `date`, whether or not it wins that date. */
 export function getSeriesValue(days: HealthDays, date: DateKey, series: Series): number | null {
-  const sourceDay = days[date]?.find(({ origin, sourceId }) => sourceId === series.sourceId && origin === series.origin)
+  const sourceDay = days[date]?.find(candidate => isSameSource(candidate, series))
   return sourceDay ? getSourceValue(sourceDay, series.metric, series.method) : null
 }
 

@@ -1,4 +1,5 @@
-import { getUtcOffsetMinutes, MS_PER_DAY, MS_PER_MINUTE } from '@/domain/dates'
+import type { DateKey } from '@/domain/dates'
+import { getUtcOffsetMinutes, MS_PER_DAY, MS_PER_MINUTE, toDateKey } from '@/domain/dates'
 
 const UTC_OFFSET_LENGTH = '+00:00'.length
 
@@ -14,4 +15,12 @@ export function toWallClockMs(instant: string, timeMs: number): number {
 /** Returns the date of `wallClockMs` as days since 1970-01-01, which is cheaper than a date key per sample. */
 export function getDayNumber(wallClockMs: number): number {
   return Math.floor(wallClockMs / MS_PER_DAY)
+}
+
+export function dateToDayNumber(date: DateKey): number {
+  return getDayNumber(Date.parse(date))
+}
+
+export function dayNumberToDate(dayNumber: number): DateKey {
+  return toDateKey(dayNumber * MS_PER_DAY, 0)
 }

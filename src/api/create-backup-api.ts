@@ -39,8 +39,7 @@ export function createBackupApi(baseUrl: string): BackupApi {
     requestCode: email => sendRequest(noContentSchema, { method: 'POST', url: '/auth/code', data: { email } }),
     verifyCode: (email, code) => sendRequest(verifyResponseSchema, { method: 'POST', url: '/auth/verify', data: { email, code } }),
     syncRows: (token, request) => sendRequest(syncResponseSchema, { method: 'POST', url: '/sync', data: request, headers: createAuthHeaders(token) }),
-    // Without a body axios labels a POST as form data, which the server refuses.
-    signOut: token => sendRequest(noContentSchema, { method: 'POST', url: '/auth/sign-out', data: {}, headers: createAuthHeaders(token) }),
+    signOut: token => sendRequest(noContentSchema, { method: 'POST', url: '/auth/sign-out', headers: createAuthHeaders(token) }),
     deleteAccount: token => sendRequest(noContentSchema, { method: 'DELETE', url: '/account', headers: createAuthHeaders(token) }),
   }
 }

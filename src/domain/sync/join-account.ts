@@ -6,7 +6,7 @@ import { EMPTY_LOGBOOK } from '@/domain/logbook/logbook'
 import { listRowIds, putRows, putUnsentRows } from '@/domain/logbook/put-rows'
 import { mergeServerRows } from './apply-sync-response'
 import { selectEnrollmentHistory } from './enrollment-history'
-import { listAllRows, NO_ROWS } from './unsent-rows'
+import { listAllRows, NO_ROWS, queueAllRows } from './unsent-rows'
 
 /** Every page of an account's first download, oldest first. */
 export interface Backup {
@@ -16,7 +16,7 @@ export interface Backup {
 
 /** Returns the logbook without an account. Every row is queued for the next one. */
 export function leaveAccount(logbook: Logbook): Logbook {
-  return { ...logbook, account: null, unsentIds: listRowIds(listAllRows(logbook)) }
+  return { ...queueAllRows(logbook), account: null }
 }
 
 /** Returns whether signing in as `userId` would move another account's logs into that account. */

@@ -1,17 +1,18 @@
 import type { RowSet } from '@contracts/records'
 import type { Logbook } from '@/domain/logbook/logbook'
+import { listRowIds } from '@/domain/logbook/put-rows'
 
 /** With the longest notes, a request of this many rows stays under a proxy's usual 1 MB body limit. */
 export const UPLOAD_PAGE_SIZE = 100
 
 export const NO_ROWS: RowSet = { profile: null, enrollments: [], sessions: [] }
 
-/** Returns every row and tombstone of the logbook. */
+/** Returns every row of the logbook. Tombstones come first: a full account needs them before it takes a new row. */
 export function listAllRows(logbook: Logbook): RowSet {
   return {
     profile: logbook.profile,
-    enrollments: [...logbook.enrollments, ...logbook.enrollmentTombstones],
-    sessions: [...logbook.sessions, ...logbook.sessionTombstones],
+    enrollments: [...logbook.enrollmentTombstones, ...logbook.enrollments],
+    sessions: [...logbook.sessionTombstones, ...logbook.sessions],
   }
 }
 
@@ -27,6 +28,10 @@ export function selectUploadPage(logbook: Logbook): RowSet {
     enrollments,
     sessions: rows.sessions.filter(row => unsentIds.has(row.id)).slice(0, UPLOAD_PAGE_SIZE - enrollments.length),
   }
+}
+
+export function queueAllRows(logbook: Logbook): Logbook {
+  return { ...logbook, unsentIds: listRowIds(listAllRows(logbook)) }
 }
 
 /** Replaces the queue with `unsentIds` and purges the tombstones that left it. */

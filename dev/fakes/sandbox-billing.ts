@@ -20,8 +20,8 @@ export const APPROVAL_DELAY_MS = 30 * MS_PER_SECOND
 const STORAGE_KEY = 'sandbox-subscription'
 
 const PLANS: Plan[] = [
-  { productId: PRODUCT_IDS.month, period: 'month', displayPrice: '$4.99', price: 4.99 },
   { productId: PRODUCT_IDS.year, period: 'year', displayPrice: '$34.99', price: 34.99 },
+  { productId: PRODUCT_IDS.month, period: 'month', displayPrice: '$4.99', price: 4.99 },
 ]
 
 interface SandboxOptions {

@@ -92,7 +92,7 @@ describe('the iOS project', () => {
     expect(images.map(image => image.appearances?.[0].value ?? 'light')).toEqual(['light', 'dark', 'tinted'])
   })
 
-  it.each(['SessionAlarmModule', 'StoreKitBillingModule'])('autolinks %s', (className) => {
+  it.each(['HealthPrivacyModule', 'SessionAlarmModule', 'StoreKitBillingModule'])('autolinks %s', (className) => {
     expect(resolveAutolinkedModules('apple')).toContain(`"${className}"`)
   })
 })
@@ -155,7 +155,11 @@ describe('the Android project', () => {
     })
   })
 
-  it.each(['app.afterheat.storebilling.PlayBillingModule'])('autolinks %s', (className) => {
+  it.each([
+    'app.afterheat.healthprivacy.HealthPrivacyModule',
+    'app.afterheat.healthprivacy.HealthPrivacyPackage',
+    'app.afterheat.storebilling.PlayBillingModule',
+  ])('autolinks %s', (className) => {
     expect(resolveAutolinkedModules('android')).toContain(`"${className}"`)
   })
 })

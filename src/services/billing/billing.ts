@@ -9,6 +9,7 @@ export type RestoreOutcome = { status: 'restored', entitlement: Entitlement } | 
 export interface Billing {
   /** The name that users know, as it reads inside a sentence, such as "the App Store". */
   storeName: string
+  /** Resolves with at least one plan, the yearly one first. */
   getPlans: () => Promise<Plan[]>
   /** Stays unsettled for as long as the user is in the payment sheet. */
   purchasePlan: (productId: string) => Promise<PurchaseOutcome>

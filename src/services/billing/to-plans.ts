@@ -8,13 +8,17 @@ interface StoreProduct {
   billingPeriod?: string
 }
 
-const PERIODS: Record<string, PlanPeriod> = { P1M: 'month', P1Y: 'year' }
+/** The only terms that the paywall can state, in the order that it lists them. */
+const TERMS: { billingPeriod: string, period: PlanPeriod }[] = [
+  { billingPeriod: 'P1Y', period: 'year' },
+  { billingPeriod: 'P1M', period: 'month' },
+]
 
-/** Keeps the products that renew monthly or yearly, the only terms that the paywall can state. Throws when none does. */
+/** Returns the plan of each term that `products` offers. Throws when there is none. */
 export function toPlans(products: readonly StoreProduct[]): Plan[] {
-  const plans = products.flatMap(({ productId, displayPrice, price, billingPeriod = '' }) => {
-    const period = PERIODS[billingPeriod]
-    return period ? [{ productId, period, displayPrice, price }] : []
+  const plans = TERMS.flatMap(({ billingPeriod, period }) => {
+    const product = products.find(candidate => candidate.billingPeriod === billingPeriod)
+    return product ? [{ productId: product.productId, period, displayPrice: product.displayPrice, price: product.price }] : []
   })
   if (plans.length === 0)
     throw new BillingError('plan_unavailable')

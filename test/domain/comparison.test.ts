@@ -51,6 +51,15 @@ describe('compared days', () => {
     input.logbook.sessions.push(createSession(`${FIRST_MONDAY}T15:00Z`, { utcOffsetMinutes: 600 }))
     expect(getReportSoFar(input).metrics[0]!.offN).toBe(5)
   })
+
+  it('start from the earliest local date after a flight east across the date line', () => {
+    const input = createReportInput([{ sessionDays: [], hrv: 50 }])
+    input.logbook.sessions.push(
+      createSession(`${FIRST_MONDAY}T13:00Z`, { utcOffsetMinutes: 720 }),
+      createSession(`${FIRST_MONDAY}T23:00Z`, { utcOffsetMinutes: -600 }),
+    )
+    expect(getReportSoFar(input).metrics[0]!.offN).toBe(6)
+  })
 })
 
 describe('confidence label', () => {

@@ -24,8 +24,9 @@ export interface WeekCounts {
 
 /** Counts the days from the day after the week's first session through Sunday. */
 function countComparedDays({ sessions }: WeekRecord): number {
-  // After travel, the session that started first need not have the earliest local date.
-  const firstDate = sessions.map(getSessionDate).sort()[0]
+  // Start order is date order only within one UTC offset, so the first session after each change is a candidate.
+  const candidates = sessions.filter((session, index) => session.utcOffsetMinutes !== sessions[index - 1]?.utcOffsetMinutes)
+  const firstDate = candidates.map(getSessionDate).sort()[0]
   return firstDate ? DAYS_PER_WEEK - 1 - getWeekdayIndex(firstDate) : 0
 }
 

@@ -1,8 +1,7 @@
 import type { ComparedWeek } from './compared-weeks'
 import type { ConfidenceLabel, WeekCheck } from './confidence'
-import type { SeriesColumn } from './series-columns'
+import type { MetricSource, SeriesColumn } from './series-columns'
 import type { Timeline } from './timeline'
-import type { HrvMethod } from '@/domain/health/health-sample'
 import type { Metric } from '@/domain/health/series'
 import type { PeerComparison, PeerProfile } from '@/domain/peers/peer-position'
 import { calculateMean } from '@/domain/math'
@@ -19,12 +18,6 @@ export const TREND_WEEK_COUNT = 8
 export interface TrendPoint extends ComparedWeek {
   mean: number | null
   valueCount: number
-}
-
-export interface MetricSource {
-  /** One name for a heart metric. Sleep takes each date's night from the source that wins it. */
-  names: string[]
-  method: HrvMethod | null
 }
 
 /** Means and `effect` are in ms for `hrv`, bpm for `rhr` and minutes asleep for `sleep`. */
@@ -52,16 +45,6 @@ export function isBetter(metric: Metric, isHigher: boolean): boolean {
   return metric === 'rhr' ? !isHigher : isHigher
 }
 
-function describeSource({ series, entries }: SeriesColumn): MetricSource {
-  // A source can be renamed, so the latest name of each one is kept.
-  const namesBySourceId = new Map<string, string>()
-  for (const entry of entries) {
-    if (entry)
-      namesBySourceId.set(entry.series.sourceId, entry.series.sourceName)
-  }
-  return { names: [...new Set(namesBySourceId.values())], method: series.method }
-}
-
 function listTrendPoints(column: SeriesColumn, weeks: readonly ComparedWeek[]): TrendPoint[] {
   const firstIndex = Math.max(0, weeks.length - TREND_WEEK_COUNT)
   return weeks.slice(firstIndex).map((week, offset) => {
@@ -78,7 +61,7 @@ export function compareMetric(timeline: Timeline, metric: Metric, profile: PeerP
   const label = getConfidenceLabel(groups)
   return {
     metric,
-    source: column && describeSource(column),
+    source: column && column.source,
     targetMean: getMean(groups.target.days),
     offMean: getMean(groups.off.days),
     targetN: groups.target.days.count,
@@ -89,7 +72,7 @@ export function compareMetric(timeline: Timeline, metric: Metric, profile: PeerP
     weeklyPValue: calculateConservativePValue(groups),
     trend: column && label !== 'needs_data' ? listTrendPoints(column, weeks) : null,
     peer: column && compareWithPeers({
-      measure: metric === 'hrv' ? column.series.method! : metric,
+      measure: metric === 'hrv' ? column.source.method! : metric,
       values: listValuesBefore(column, dayCount, RECENT_DAY_COUNT),
       profile,
       date: endDate,

@@ -1,78 +1,117 @@
 import type { DateKey } from '@/domain/dates'
-import type { HealthDays } from '@/domain/health/health-days'
-import type { Metric, Series, SeriesValue } from '@/domain/health/series'
-import { getSeriesKey, getWinningValue, listSeriesValues } from '@/domain/health/series'
+import type { HealthDays, HealthOrigin, SourceDay } from '@/domain/health/health-days'
+import type { HrvMethod } from '@/domain/health/health-sample'
+import type { Metric } from '@/domain/health/series'
+import { selectSleepSource } from '@/domain/health/series'
 
 /** The days that choose a report's series and give its peer position. */
 export const RECENT_DAY_COUNT = 28
 
-/** The values that can be compared with each other, indexed like the dates that they were read for. */
+export interface MetricSource {
+  /** One name for a heart metric. Sleep takes each date's night from the source that wins it. */
+  names: string[]
+  method: HrvMethod | null
+}
+
+/** Values that can be compared with each other, indexed like the dates that they were read for. */
 export interface SeriesColumn {
-  key: string
-  /** The series of the first value. Only a sleep column mixes series. */
-  series: Series
-  entries: (SeriesValue | null)[]
+  source: MetricSource
+  /** Whether the series' origin wins a date that both the ring and the health store report. */
+  isPreferred: boolean
+  values: (number | null)[]
   /** `valueCounts[index]` is the number of values before `index`, so any range is counted in one step. */
   valueCounts: number[]
 }
 
-function listComparableValues(days: HealthDays, date: DateKey, metric: Metric): SeriesValue[] {
-  if (metric !== 'sleep')
-    return listSeriesValues(days, date, metric)
-  const winner = getWinningValue(days, date, metric)
-  return winner ? [winner] : []
+interface SourceHistory {
+  origin: HealthOrigin
+  sourceId: string
+  /** The latest name, because a source can be renamed. */
+  name: string
+  sdnn: (number | null)[]
+  rmssd: (number | null)[]
+  rhr: (number | null)[]
 }
 
-function countCumulatively(entries: readonly (SeriesValue | null)[]): number[] {
-  const counts = [0]
+function createColumn(source: MetricSource, isPreferred: boolean, values: (number | null)[]): SeriesColumn {
   let count = 0
-  for (const entry of entries)
-    counts.push(entry ? ++count : count)
-  return counts
+  return { source, isPreferred, values, valueCounts: [0].concat(values.map(value => value === null ? count : ++count)) }
 }
 
-/** Returns one column per series of a heart metric, or the single column of each date's night. */
-export function readSeriesColumns(days: HealthDays, dates: readonly DateKey[], metric: Metric): SeriesColumn[] {
-  const columns = new Map<string, Omit<SeriesColumn, 'valueCounts'>>()
-  dates.forEach((date, index) => {
-    for (const entry of listComparableValues(days, date, metric)) {
-      const key = metric === 'sleep' ? metric : getSeriesKey(entry.series)
-      let column = columns.get(key)
-      if (!column) {
-        column = { key, series: entry.series, entries: dates.map(() => null) }
-        columns.set(key, column)
+/** Returns the heart values of each source, in an order that does not depend on the order of `sourceDaysByIndex`. */
+function readSourceHistories(sourceDaysByIndex: readonly (readonly SourceDay[])[]): SourceHistory[] {
+  const historiesByOrigin: Record<HealthOrigin, Map<string, SourceHistory>> = { health: new Map(), ring: new Map() }
+  const createValues = (): (number | null)[] => Array.from<number | null>({ length: sourceDaysByIndex.length }).fill(null)
+  sourceDaysByIndex.forEach((sourceDays, index) => {
+    for (const { origin, sourceId, sourceName, sdnnMs, rmssdMs, rhr } of sourceDays) {
+      let history = historiesByOrigin[origin].get(sourceId)
+      if (!history) {
+        history = { origin, sourceId, name: sourceName, sdnn: createValues(), rmssd: createValues(), rhr: createValues() }
+        historiesByOrigin[origin].set(sourceId, history)
       }
-      column.entries[index] = entry
+      history.name = sourceName
+      history.sdnn[index] = sdnnMs
+      history.rmssd[index] = rmssdMs
+      history.rhr[index] = rhr && rhr.bpm
     }
   })
-  return [...columns.values()].map(column => ({ ...column, valueCounts: countCumulatively(column.entries) }))
+  return [...historiesByOrigin.health.values(), ...historiesByOrigin.ring.values()].sort((left, right) => left.sourceId < right.sourceId ? -1 : 1)
+}
+
+function readSleepColumn(sourceDaysByIndex: readonly (readonly SourceDay[])[]): SeriesColumn {
+  const namesBySourceId = new Map<string, string>()
+  const values = sourceDaysByIndex.map((sourceDays) => {
+    const winner = selectSleepSource(sourceDays)
+    if (!winner)
+      return null
+    namesBySourceId.set(winner.sourceId, winner.sourceName)
+    return winner.night.sleepMinutes
+  })
+  return createColumn({ names: [...new Set(namesBySourceId.values())], method: null }, true, values)
+}
+
+/** Returns one column per series of each heart metric, and the single column of each date's night. */
+export function readSeriesColumns(days: HealthDays, dates: readonly DateKey[]): Record<Metric, SeriesColumn[]> {
+  const sourceDaysByIndex = dates.map(date => days[date] ?? [])
+  const histories = readSourceHistories(sourceDaysByIndex)
+  const readHeartColumns = (field: HrvMethod | 'rhr', preferredOrigin: HealthOrigin): SeriesColumn[] => histories
+    .filter(history => history[field].some(Boolean))
+    .map(history => createColumn({ names: [history.name], method: field === 'rhr' ? null : field }, history.origin === preferredOrigin, history[field]))
+  return {
+    hrv: [...readHeartColumns('rmssd', 'ring'), ...readHeartColumns('sdnn', 'ring')],
+    rhr: readHeartColumns('rhr', 'health'),
+    sleep: [readSleepColumn(sourceDaysByIndex)],
+  }
 }
 
 /** Lists the values of the `dayCount` days before `endIndex`. */
-export function listValuesBefore({ entries }: SeriesColumn, endIndex: number, dayCount: number): number[] {
-  const values: number[] = []
-  for (let index = endIndex - dayCount; index < endIndex; index++) {
-    const entry = entries[index]
-    if (entry)
-      values.push(entry.value)
-  }
-  return values
+export function listValuesBefore({ values }: SeriesColumn, endIndex: number, dayCount: number): number[] {
+  return values.slice(endIndex - dayCount, endIndex).filter(value => value !== null)
+}
+
+function countRecentValues({ valueCounts }: SeriesColumn, endIndex: number): number {
+  return valueCounts[endIndex]! - valueCounts[endIndex - RECENT_DAY_COUNT]!
+}
+
+function isBetterColumn(column: SeriesColumn, other: SeriesColumn, endIndex: number): boolean {
+  const recentCount = countRecentValues(column, endIndex)
+  const otherRecentCount = countRecentValues(other, endIndex)
+  if (recentCount !== otherRecentCount)
+    return recentCount > otherRecentCount
+  if (recentCount > 0 && column.isPreferred !== other.isPreferred)
+    return column.isPreferred
+  return column.valueCounts[endIndex]! > other.valueCounts[endIndex]!
 }
 
 /**
- * Returns the column with the most values in the 28 days before `endIndex`. A tie goes to the origin that
- * wins a shared date, then to the longer history. With no recent value at all, the longer history wins.
+ * Returns the column with the most values in the 28 days before `endIndex`. A tie goes to the preferred
+ * origin, then to the longer history. With no recent value at all, the longer history wins.
  */
 export function selectColumn<Column extends SeriesColumn>(columns: readonly Column[], endIndex: number): Column | null {
-  const candidates = columns.map((column) => {
-    const totalCount = column.valueCounts[endIndex]!
-    const recentCount = totalCount - column.valueCounts[endIndex - RECENT_DAY_COUNT]!
-    const isPreferred = recentCount > 0 && column.series.origin === (column.series.metric === 'rhr' ? 'health' : 'ring')
-    return { column, totalCount, recentCount, preference: isPreferred ? 1 : 0 }
-  })
-  const best = candidates.sort((left, right) => right.recentCount - left.recentCount
-    || right.preference - left.preference
-    || right.totalCount - left.totalCount
-    || (left.column.key < right.column.key ? -1 : 1))[0]
-  return best && best.totalCount > 0 ? best.column : null
+  let best: Column | null = null
+  for (const column of columns) {
+    if (best ? isBetterColumn(column, best, endIndex) : column.valueCounts[endIndex]! > 0)
+      best = column
+  }
+  return best
 }

@@ -41,6 +41,7 @@ function accumulateWeeks(column: SeriesColumn, weeks: readonly ComparedWeek[]): 
 /** `endDate` is on or after the Sunday of the last of `weeks`. */
 export function createTimeline(weeks: readonly ComparedWeek[], days: HealthDays, endDate: DateKey): Timeline {
   const dates = listDates(addDays(weeks[0]?.weekStart ?? endDate, -RECENT_DAY_COUNT), endDate)
-  const readColumns = (metric: Metric): ComparedColumn[] => readSeriesColumns(days, dates, metric).map(column => accumulateWeeks(column, weeks))
-  return { weeks, endDate, dayCount: dates.length, columns: { hrv: readColumns('hrv'), rhr: readColumns('rhr'), sleep: readColumns('sleep') } }
+  const { hrv, rhr, sleep } = readSeriesColumns(days, dates)
+  const accumulate = (columns: SeriesColumn[]): ComparedColumn[] => columns.map(column => accumulateWeeks(column, weeks))
+  return { weeks, endDate, dayCount: dates.length, columns: { hrv: accumulate(hrv), rhr: accumulate(rhr), sleep: accumulate(sleep) } }
 }

@@ -41,23 +41,23 @@ describe('compared days', () => {
 
   it('leave out weeks before the first enrollment', () => {
     const input = createReportInput([createTargetWeek({ hrv: 50 })])
-    input.logbook.sessions.unshift(createSession(`${getDate(-1)}T18:00`))
+    input.logbook.sessions = [createSession(`${getDate(-1)}T18:00`), ...input.logbook.sessions]
     addWeekValues(input.days, -1, { hrv: 90 })
     expect(getReportSoFar(input).metrics[0]).toMatchObject({ targetN: 6, offN: 0 })
   })
 
   it('follow the local date of a session logged in another time zone', () => {
     const input = createReportInput([{ sessionDays: [], hrv: 50 }])
-    input.logbook.sessions.push(createSession(`${FIRST_MONDAY}T15:00Z`, { utcOffsetMinutes: 600 }))
+    input.logbook.sessions = [createSession(`${FIRST_MONDAY}T15:00Z`, { utcOffsetMinutes: 600 })]
     expect(getReportSoFar(input).metrics[0]!.offN).toBe(5)
   })
 
   it('start from the earliest local date after a flight east across the date line', () => {
     const input = createReportInput([{ sessionDays: [], hrv: 50 }])
-    input.logbook.sessions.push(
+    input.logbook.sessions = [
       createSession(`${FIRST_MONDAY}T13:00Z`, { utcOffsetMinutes: 720 }),
       createSession(`${FIRST_MONDAY}T23:00Z`, { utcOffsetMinutes: -600 }),
-    )
+    ]
     expect(getReportSoFar(input).metrics[0]!.offN).toBe(6)
   })
 })

@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import { useHeaderHeight } from 'expo-router/react-navigation'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useTheme } from '@/hooks/use-theme'
+import { spacing } from '@/theme'
+import { ToastHost } from './toast-host'
+
+interface ScreenProps {
+  /** The native header's title. Without one the screen has no header. */
+  title?: string
+  /** Replaces the native back button. */
+  headerLeft?: ReactNode
+  headerRight?: ReactNode
+  /** Drawn behind the header and the content, such as a `Glow`. */
+  background?: ReactNode
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode
+}
+
+export const screenStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+})
+
+/** The container of a stack screen: native header, scrolling content, footer, keyboard avoidance and toasts. */
+export function Screen({ title, headerLeft, headerRight, background, footer, children }: PropsWithChildren<ScreenProps>): ReactNode {
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const headerHeight = useHeaderHeight()
+  const hasHeader = title !== undefined
+
+  // The header is transparent and the container starts at the top of the window, so the keyboard needs no offset.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[screenStyles.fill, { backgroundColor: colors.background }]}>
+      <Stack.Screen
+        options={{
+          title: title ?? '',
+          headerShown: hasHeader,
+          headerLeft: headerLeft ? () => headerLeft : undefined,
+          headerRight: headerRight ? () => headerRight : undefined,
+        }}
+      />
+      {background}
+      <View style={[screenStyles.fill, { marginTop: hasHeader ? headerHeight : insets.top }]}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={[screenStyles.content, !footer && { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          {children}
+        </ScrollView>
+        <ToastHost bottomInset={footer ? 0 : insets.bottom} />
+      </View>
+      {footer ? <View style={[screenStyles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,9 @@
+import { router } from 'expo-router'
+
+/** Goes back, or to the start screen when a deep link left no history. */
+export function navigateBack(): void {
+  if (router.canGoBack())
+    router.back()
+  else
+    router.replace('/')
+}

@@ -1,0 +1,1 @@
+export { HealthStep as default } from '@/components/onboarding/health-step'

@@ -1,0 +1,1 @@
+export { ProtocolStep as default } from '@/components/onboarding/protocol-step'

@@ -1,0 +1,1 @@
+export { SafetyStep as default } from '@/components/onboarding/safety-step'

@@ -1,0 +1,39 @@
+import type { DevPlatform } from './dev-platform'
+import type { Services } from '@/services/services'
+import { randomUUID } from 'expo-crypto'
+import { createMMKV } from 'react-native-mmkv'
+import { createBackupApi } from '@/api/create-backup-api'
+import { createAlarmPlayer } from '@/services/alarm-player/create-alarm-player'
+import { createLogbookStore } from '@/stores/logbook-store'
+import { createDevTokenStorage } from './fakes/dev-token-storage'
+import { createSandboxBilling } from './fakes/sandbox-billing'
+import { DEV_SERVER_PORT } from './ports'
+import { SCENARIOS } from './scenarios'
+
+const SEEDED_KEY = 'seeded'
+
+export function createDevServices({ options, hostname, services }: DevPlatform): Services {
+  const scenario = SCENARIOS[options.scenario]
+  const nowMs = Date.now()
+  const storage = createMMKV({ id: `${options.scenario}.app` })
+  // State outside the app, such as store purchases and permissions. "Delete all data" does not reach it.
+  const systemStorage = createMMKV({ id: `${options.scenario}.system` })
+
+  if (!systemStorage.contains(SEEDED_KEY)) {
+    createLogbookStore({ storage, createId: randomUUID }).getState().updateLogbook(() => scenario.createLogbook(nowMs))
+    systemStorage.set(SEEDED_KEY, true)
+  }
+
+  return {
+    ...services,
+    storage,
+    healthStorage: createMMKV({ id: `${options.scenario}.health` }),
+    tokenStorage: createDevTokenStorage(systemStorage),
+    healthSource: scenario.createHealthSource(nowMs, systemStorage),
+    ringSource: scenario.createRingSource(nowMs, systemStorage),
+    alarmPlayer: createAlarmPlayer(),
+    billing: createSandboxBilling({ storage: systemStorage, mode: options.billing, isSubscribed: scenario.isSubscribed }),
+    api: createBackupApi(options.apiUrl ?? `http://${hostname}:${DEV_SERVER_PORT}`),
+    createId: randomUUID,
+  }
+}

@@ -16,7 +16,7 @@ import { createSyncLoop } from './sync/sync-loop'
 export interface AccountState extends Account, SyncStatus, SignInFlow {
   /** Resolves when the sync ends. It never rejects: the outcome is in `failure` and `isExpired`. */
   syncNow: () => Promise<void>
-  /** Syncs now, after each change and after each failure, until the returned function is called. */
+  /** Syncs after each change and retries each failure, until the returned function is called. */
   startAutoSync: () => () => void
   /** Works offline, and keeps the logs and their queue. Throws, and changes nothing, when the write fails. */
   signOut: () => void
@@ -92,7 +92,6 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
       syncNow: syncLoop.runSync,
       startAutoSync: () => {
         syncLoop.setAutomatic(true)
-        void syncLoop.runSync()
         const unsubscribe = logbookStore.subscribe(syncLoop.scheduleSync)
         return () => {
           unsubscribe()

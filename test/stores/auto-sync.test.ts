@@ -15,7 +15,6 @@ beforeEach(async () => {
   server = createInMemoryServer()
   phone = await createSignedInPhone(server, createLogbook())
   stopAutoSync = phone.account.startAutoSync()
-  await jest.advanceTimersByTimeAsync(0)
   phone.network.syncRequests.length = 0
 })
 

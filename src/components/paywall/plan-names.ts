@@ -1,0 +1,3 @@
+import type { PlanPeriod } from '@/domain/billing/plans'
+
+export const PLAN_NAMES: Record<PlanPeriod, string> = { month: 'Monthly', year: 'Yearly' }

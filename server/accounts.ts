@@ -27,7 +27,9 @@ export async function findOrCreateAccount(database: Database, email: string, now
   return account.id
 }
 
-/** The delete cascades to the account's rows and tokens. */
+/** Also deletes a pending sign-in code, which holds the address. Rows and tokens follow by cascade. */
 export async function deleteAccount(database: Database, accountId: string): Promise<void> {
+  const selectEmail = database.selectFrom('accounts').select('email').where('id', '=', accountId)
+  await database.deleteFrom('sign_in_codes').where('email', '=', selectEmail).execute()
   await database.deleteFrom('accounts').where('id', '=', accountId).execute()
 }

@@ -49,6 +49,7 @@ export async function createServer(config: Config, { getNowMs = Date.now, logStr
   app.register(registerHealthRoute, context)
 
   scheduleCleanup(app, context)
+  closeConnectionsOnShutdown(app)
   app.addHook('onClose', () => context.database.destroy())
   return app
 }
@@ -59,4 +60,16 @@ function scheduleCleanup(app: FastifyInstance, { database, getNowMs }: Context):
   const interval = setInterval(runCleanup, HOUR_MS)
   app.addHook('onReady', runCleanup)
   app.addHook('onClose', async () => clearInterval(interval))
+}
+
+/** `close()` waits for every connection, and a request in flight would leave its own open until the keep-alive timeout. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false
+  app.addHook('preClose', async () => {
+    isClosing = true
+  })
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing)
+      reply.header('connection', 'close')
+  })
 }

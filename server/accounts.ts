@@ -10,12 +10,6 @@ export interface Account {
   rowCount: number
 }
 
-export const ACCOUNT_COLUMNS = ['id', 'last_sync_at as lastSyncAt', 'live_row_count as liveRowCount', 'row_count as rowCount'] as const
-
-export function findAccount(database: Database, accountId: string): Promise<Account | undefined> {
-  return database.selectFrom('accounts').select(ACCOUNT_COLUMNS).where('id', '=', accountId).executeTakeFirst()
-}
-
 /** Returns the account's id. */
 export async function findOrCreateAccount(database: Database, email: string, nowMs: number): Promise<string> {
   const account = await database.insertInto('accounts')

@@ -1,6 +1,7 @@
+import type { RawBuilder } from 'kysely'
 import type { Account } from '../accounts'
 import type { Database } from '../database/schema'
-import { ACCOUNT_COLUMNS } from '../accounts'
+import { sql } from 'kysely'
 import { ApiError } from '../api-error'
 import { HOUR_MS, TOKEN_IDLE_LIFETIME_MS } from '../limits'
 import { generateToken, hashSha256 } from './secrets'
@@ -14,22 +15,31 @@ export async function issueToken(database: Database, accountId: string, nowMs: n
   return token
 }
 
-/** Returns the account of `token` and extends the token's life, or throws `unauthorized`. */
-export async function authenticateToken(database: Database, token: string, nowMs: number): Promise<Account> {
+/**
+ * Returns the account of `token` and extends the token's life, or throws `unauthorized`.
+ * `subquery` may refer to `accounts.id`. It runs in the same statement, which saves a round trip.
+ */
+export async function authenticateToken<Result = null>(
+  database: Database,
+  token: string,
+  nowMs: number,
+  subquery: RawBuilder<Result> = sql`null`,
+): Promise<{ account: Account, subqueryResult: Result }> {
   const tokenHash = hashSha256(token)
-  const match = await database.selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
-    .select([...ACCOUNT_COLUMNS, 'expires_at as expiresAt'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst()
+  const { rows: [match] } = await sql<Account & { expiresAt: Date, subqueryResult: Result }>`
+    select id, last_sync_at as "lastSyncAt", live_row_count as "liveRowCount", row_count as "rowCount",
+      expires_at as "expiresAt", (${subquery}) as "subqueryResult"
+    from tokens join accounts on accounts.id = tokens.account_id
+    where token_hash = ${tokenHash}
+  `.execute(database)
   if (!match || match.expiresAt.getTime() <= nowMs)
     throw new ApiError('unauthorized', 'The bearer token is unknown, expired or revoked.')
 
-  const { expiresAt, ...account } = match
+  const { expiresAt, subqueryResult, ...account } = match
   const renewedExpiryMs = nowMs + TOKEN_IDLE_LIFETIME_MS
   if (renewedExpiryMs - expiresAt.getTime() >= RENEWAL_INTERVAL_MS)
     await database.updateTable('tokens').set({ expires_at: new Date(renewedExpiryMs) }).where('token_hash', '=', tokenHash).execute()
-  return account
+  return { account, subqueryResult }
 }
 
 export async function revokeToken(database: Database, token: string): Promise<void> {

@@ -1,6 +1,5 @@
 import type { FastifyRequest } from 'fastify'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
-import type { Account } from '../accounts'
 import type { Context } from '../context'
 import { sql } from 'kysely'
 import { codeRequestSchema, syncRequestSchema, verifyRequestSchema } from '../../contracts/api'
@@ -9,7 +8,7 @@ import { ApiError } from '../api-error'
 import { consumeRateLimit } from '../auth/rate-limits'
 import { sendSignInCode, verifySignInCode } from '../auth/sign-in'
 import { authenticateToken, revokeToken } from '../auth/tokens'
-import { MAX_SYNC_BODY_BYTES } from '../limits'
+import { MAX_BODY_BYTES, MAX_SYNC_BODY_BYTES } from '../limits'
 import { assertRowCount } from '../sync/assert-row-count'
 import { createPostgresRowStore } from '../sync/postgres-row-store'
 import { syncAccount } from '../sync/sync-account'
@@ -46,7 +45,7 @@ export const registerAccountRoutes: FastifyPluginAsyncZod<Context> = async (app,
   })
 
   app.delete('/account', async (request, reply) => {
-    const account = await authenticateToken(database, readBearerToken(request), getNowMs())
+    const { account } = await authenticateToken(database, readBearerToken(request), getNowMs())
     await deleteAccount(database, account.id)
     return reply.code(204).send()
   })
@@ -54,15 +53,20 @@ export const registerAccountRoutes: FastifyPluginAsyncZod<Context> = async (app,
 
 export const registerSyncRoute: FastifyPluginAsyncZod<Context> = async (app, { database, getNowMs }) => {
   const rowStore = createPostgresRowStore(database)
-  app.decorateRequest('account', null)
+
+  /** Only a signed-in client may make the server buffer megabytes. A small body is authenticated with its first query. */
+  async function authenticateLargeBody(request: FastifyRequest): Promise<void> {
+    const token = readBearerToken(request)
+    if (Number(request.headers['content-length'] ?? Infinity) > MAX_BODY_BYTES)
+      await authenticateToken(database, token, getNowMs())
+  }
 
   app.post('/sync', {
     schema: { body: syncRequestSchema },
     bodyLimit: MAX_SYNC_BODY_BYTES,
-    // Authentication precedes body parsing, so only a signed-in client can make the server buffer megabytes.
-    onRequest: async request => request.setDecorator('account', await authenticateToken(database, readBearerToken(request), getNowMs())),
+    onRequest: authenticateLargeBody,
     preValidation: async request => assertRowCount(request.body),
-  }, request => syncAccount(rowStore, request.getDecorator<Account>('account'), request.body, getNowMs()))
+  }, request => syncAccount(rowStore, readBearerToken(request), request.body, getNowMs()))
 }
 
 export const registerHealthRoute: FastifyPluginAsyncZod<Context> = async (app, { database }) => {

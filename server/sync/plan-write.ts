@@ -21,7 +21,7 @@ function countLive(row: KeyedRow | undefined): number {
  * Decides which of `uploadedRows` replace their `storedVersions`, by last write wins. Each winner gets
  * its own `syncedAt`, which is later than the account's cursor even when `nowMs` is not.
  */
-export function planWrite(account: Account, uploadedRows: KeyedRow[], storedVersions: StoredRow[], nowMs: number): WritePlan {
+export function planWrite(account: Account, uploadedRows: KeyedRow[], storedVersions: KeyedRow[], nowMs: number): WritePlan {
   const storedByKey = new Map(storedVersions.map(row => [getRowKey(row), row]))
   const plan: WritePlan = { winners: [], nextAccount: account, isOverLimit: false }
   // Deletes go first, because they make room for the other rows.

@@ -1,21 +1,19 @@
 import type { Database } from '../database/schema'
-import type { StoredRow } from './keyed-rows'
+import type { KeyedRow, StoredRow } from './keyed-rows'
 import type { RowStore } from './row-store'
 import { sql } from 'kysely'
-import { findAccount } from '../accounts'
+import { authenticateToken } from '../auth/tokens'
 
 export function createPostgresRowStore(database: Database): RowStore {
   return {
-    findAccount: accountId => findAccount(database, accountId),
-
-    async findStoredVersions(account, rows) {
-      const result = await sql<StoredRow>`
-        select kind, id, content, synced_at as "syncedAt"
+    async readSnapshot(token, rows, nowMs) {
+      const { account, subqueryResult } = await authenticateToken(database, token, nowMs, sql<KeyedRow[] | null>`
+        select json_agg(json_build_object('kind', kind, 'id', id, 'content', content))
         from unnest(${rows.map(row => row.kind)}::text[], ${rows.map(row => row.id)}::uuid[]) as uploaded (kind, id)
         join account_rows using (kind, id)
-        where account_id = ${account.id}
-      `.execute(database)
-      return result.rows
+        where account_rows.account_id = accounts.id
+      `)
+      return { account, storedVersions: subqueryResult ?? [] }
     },
 
     async listChangedRows(account, after, limit) {

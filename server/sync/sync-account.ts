@@ -19,26 +19,22 @@ interface Page {
 
 /**
  * Stores the request's winning rows and returns what the device lacks. It takes no lock: a write commits
- * only if the account's cursor is unchanged since `account` was read, and otherwise starts over. Rows
+ * only if the account's cursor is unchanged since it was read, and otherwise starts over. Rows
  * therefore become visible in cursor order, and no reader can pass one that is still being written.
  */
-export async function syncAccount(store: RowStore, account: Account, request: SyncRequest, nowMs: number): Promise<SyncResponse> {
-  let currentAccount: Account | undefined = account
+export async function syncAccount(store: RowStore, token: string, request: SyncRequest, nowMs: number): Promise<SyncResponse> {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-    const response = await attemptSync(store, currentAccount, request, nowMs)
+    const response = await attemptSync(store, token, request, nowMs)
     if (response)
       return response
-    currentAccount = await store.findAccount(account.id)
-    if (!currentAccount)
-      throw new ApiError('unauthorized', 'The account was deleted during the request.')
   }
   throw new ApiError('unavailable', `The write conflicted with another request of the account ${MAX_ATTEMPT_COUNT} times.`)
 }
 
-/** Returns null when another request has written to the account since `account` was read. */
-async function attemptSync(store: RowStore, account: Account, request: SyncRequest, nowMs: number): Promise<SyncResponse | null> {
+/** Returns null when another request wrote to the account first. */
+async function attemptSync(store: RowStore, token: string, request: SyncRequest, nowMs: number): Promise<SyncResponse | null> {
   const uploadedRows = toKeyedRows(request)
-  const storedVersions = uploadedRows.length > 0 ? await store.findStoredVersions(account, uploadedRows) : []
+  const { account, storedVersions } = await store.readSnapshot(token, uploadedRows, nowMs)
   const plan = planWrite(account, uploadedRows, storedVersions, nowMs)
   const page = await readPage(store, account, request.lastSyncAt)
 

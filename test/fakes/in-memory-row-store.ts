@@ -4,13 +4,16 @@ import type { RowStore } from '../../server/sync/row-store'
 import { randomUUID } from 'node:crypto'
 import { getRowKey } from '../../server/sync/keyed-rows'
 
-export function createInMemoryRowStore() {
+/** `authenticateToken` returns the id of an existing account, or throws. */
+export function createInMemoryRowStore(authenticateToken: (token: string) => string) {
   const entries = new Map<string, { account: Account, rows: Map<string, StoredRow> }>()
   const listRows = (account: Account) => [...entries.get(account.id)?.rows.values() ?? []]
 
   const store: RowStore = {
-    findAccount: async accountId => entries.get(accountId)?.account,
-    findStoredVersions: async (account, rows) => rows.flatMap(row => entries.get(account.id)?.rows.get(getRowKey(row)) ?? []),
+    async readSnapshot(token, uploadedRows) {
+      const { account, rows } = entries.get(authenticateToken(token))!
+      return { account, storedVersions: uploadedRows.flatMap(row => rows.get(getRowKey(row)) ?? []) }
+    },
     listChangedRows: async (account, after, limit) => listRows(account)
       .filter(row => row.syncedAt > after && row.syncedAt <= account.lastSyncAt)
       .sort((left, right) => left.syncedAt.getTime() - right.syncedAt.getTime())

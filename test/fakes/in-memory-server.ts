@@ -44,21 +44,20 @@ function createEndpoint<Args extends unknown[], Data>(handler: (...args: Args) =
 
 /** The server without HTTP, PostgreSQL or SMTP. It has no limits per client or on body size. */
 export function createInMemoryServer(): InMemoryServer {
-  const rowStore = createInMemoryRowStore()
+  const rowStore = createInMemoryRowStore(authenticateToken)
   const accountIdsByEmail = new Map<string, string>()
   const mailsByEmail = new Map<string, { code: string, sentAtMs: number, attemptsLeft: number }[]>()
-  const tokens = new Map<string, { accountId: string, usedAtMs: number }>()
+  const tokens = new Map<string, { email: string, accountId: string, usedAtMs: number }>()
   let clockOffsetMs = 0
   let isMailFailing = false
   const getNowMs = () => Date.now() + clockOffsetMs
 
-  async function authenticateToken(token: string) {
+  function authenticateToken(token: string): string {
     const entry = tokens.get(token)
-    const account = entry && await rowStore.findAccount(entry.accountId)
-    if (!entry || !account || getNowMs() - entry.usedAtMs >= TOKEN_IDLE_LIFETIME_MS)
+    if (!entry || accountIdsByEmail.get(entry.email) !== entry.accountId || getNowMs() - entry.usedAtMs >= TOKEN_IDLE_LIFETIME_MS)
       throw new ApiError('unauthorized', 'Unknown or expired token')
     entry.usedAtMs = getNowMs()
-    return account
+    return entry.accountId
   }
 
   return {
@@ -85,15 +84,13 @@ export function createInMemoryServer(): InMemoryServer {
       const userId = accountIdsByEmail.get(email) ?? rowStore.createAccount(getNowMs())
       accountIdsByEmail.set(email, userId)
       const token = generateToken()
-      tokens.set(token, { accountId: userId, usedAtMs: getNowMs() })
+      tokens.set(token, { email, accountId: userId, usedAtMs: getNowMs() })
       return { token, userId }
     }),
 
     syncRows: createEndpoint(async (token: string, request: unknown) => {
-      const body = copyAsJson(request)
-      const account = await authenticateToken(token)
-      assertRowCount(body)
-      return syncAccount(rowStore, account, parseBody(syncRequestSchema, body), getNowMs())
+      assertRowCount(request)
+      return syncAccount(rowStore, token, parseBody(syncRequestSchema, request), getNowMs())
     }),
 
     signOut: createEndpoint(async (token: string) => {
@@ -102,12 +99,8 @@ export function createInMemoryServer(): InMemoryServer {
     }),
 
     deleteAccount: createEndpoint(async (token: string) => {
-      const account = await authenticateToken(token)
-      rowStore.deleteAccount(account.id)
-      for (const [email, accountId] of accountIdsByEmail) {
-        if (accountId === account.id)
-          accountIdsByEmail.delete(email)
-      }
+      rowStore.deleteAccount(authenticateToken(token))
+      accountIdsByEmail.delete(tokens.get(token)!.email)
       return undefined
     }),
 

@@ -51,8 +51,8 @@ describe('with the default configuration', () => {
       expect(await readError(await postSync('null'))).toMatchObject({ code: 'invalid_request' })
     })
 
-    it.each([{}, { authorization: 'Bearer' }, { authorization: 'Basic abc' }, { authorization: 'Bearer unknown' }])('refuses %j before it reads the body', async (headers) => {
-      expect(await readError(await postJson(`${server.url}/sync`, '{', headers as any))).toMatchObject({ status: 401, code: 'unauthorized' })
+    it.each([{}, { authorization: 'Bearer' }, { authorization: 'Basic abc' }, { authorization: 'Bearer unknown' }])('refuses %j before it parses a large body', async (headers) => {
+      expect(await readError(await postJson(`${server.url}/sync`, '{'.repeat(MAX_BODY_BYTES + 1), headers as any))).toMatchObject({ status: 401, code: 'unauthorized' })
     })
 
     it('states the size limit of a sign-in body', async () => {

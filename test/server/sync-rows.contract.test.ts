@@ -28,6 +28,12 @@ describe.each(SERVER_SETUPS)('%s', (_name, setUpServer) => {
       expect(await tablet.pullSessions()).toEqual([{ ...session, note }])
     })
 
+    it('returns such a note unchanged to an upload that loses', async () => {
+      const edited = editRow(session, { note: 'a\0b \uD83D 🔥' })
+      await phone.uploadSessions([edited])
+      expect((await phone.syncRows({ sessions: [session] })).sessions).toEqual([edited])
+    })
+
     it('keeps only the id and time of a deleted row', async () => {
       await phone.uploadSessions([session])
       await phone.uploadSessions([{ ...session, ...deleteRow(session) }])

@@ -39,6 +39,8 @@ export interface TimerState extends TimerDocument, AlarmStatus {
   tick: () => void
   /** Reads the permission again and brings the scheduled alarm in line with the timer. */
   syncAlarm: () => Promise<void>
+  /** Keeps unsaved changes for the next visit to the review. Never throws. */
+  editReview: (changes: Partial<SessionDraft>) => void
   saveReview: (draft: SessionDraft) => void
   discardTimer: () => void
   reset: () => void
@@ -141,6 +143,11 @@ export function createTimerStore({ storage, notifier, logbookStore, createId }: 
         const commit = event === 'dismiss' ? commitTimerBestEffort : commitTimer
         if (next !== timer)
           commit(next)
+      },
+      editReview: (changes) => {
+        const { timer } = get()
+        if (timer?.status === 'review')
+          commitTimerBestEffort({ ...timer, reviewEdits: { ...timer.reviewEdits, ...changes } })
       },
       saveReview: (draft) => {
         const { timer, lastTempF } = get()

@@ -24,6 +24,10 @@ describe('timer', () => {
     expect(runTimer(HOT_PLAN, [[20, 'pause']]).status).toBe('running')
   })
 
+  it('ignores a pause that is the second tap on Start', () => {
+    expect(runTimer(HOT_PLAN, [[0.005, 'pause']]).status).toBe('running')
+  })
+
   it('ignores a resume while running', () => {
     expect(getAlarmAtMs(runTimer(HOT_PLAN, [[5, 'resume']]))).toBe(getTimeMs(20))
   })

@@ -110,6 +110,7 @@ describe('scheduling', () => {
 
   it('moves the alarm after a pause', async () => {
     await startTimer()
+    await advanceMinutes(1)
     await sendEvent('pause')
     await advanceMinutes(3)
     await sendEvent('resume')
@@ -137,6 +138,7 @@ describe.each([
 ])('%s', (_, stopTimer) => {
   it('cancels the alarm', async () => {
     await startTimer(CONTRAST_PLAN)
+    await advanceMinutes(1)
     stopTimer()
     await flushPromises()
     expect(notifier.alarms).toEqual([])
@@ -146,6 +148,7 @@ describe.each([
     let finishScheduling
     notifier.beforeSchedule = () => new Promise(resolve => finishScheduling = resolve)
     await startTimer(CONTRAST_PLAN)
+    await advanceMinutes(1)
     stopTimer()
     await flushPromises()
     finishScheduling()
@@ -183,6 +186,14 @@ describe('restart', () => {
     expect(proposeSession(getState().timer)).toEqual(draft)
   })
 
+  it('keeps the edits of an unsaved review', async () => {
+    await reachReview()
+    getState().editReview({ hotMinutes: 22 })
+    getState().editReview({ note: 'Lakeside' })
+    launchApp()
+    expect(getState().timer.reviewEdits).toEqual({ hotMinutes: 22, note: 'Lakeside' })
+  })
+
   it('remembers the temperature of a discarded session', async () => {
     await startTimer({ ...HOT_PLAN, tempF: 190 })
     getState().discardTimer()
@@ -200,6 +211,7 @@ describe('restart', () => {
 
   it('cancels the alarm of a process that ended before cancelling it', async () => {
     await startTimer()
+    await advanceMinutes(1)
     const { alarms } = notifier
     await sendEvent('pause')
     notifier.alarms = alarms
@@ -255,6 +267,7 @@ describe('a failed write', () => {
 
   it('leaves the timer running with its alarm after a pause', async () => {
     await startTimer()
+    await advanceMinutes(1)
     storage.remainingWriteCount = 0
     await expect(sendEvent('pause')).rejects.toThrow('Storage write failed')
     expect([getState().timer.status, notifier.alarms.length]).toEqual(['running', 1])

@@ -14,3 +14,8 @@ export function formatNextStep(nextBlock: Block | undefined): string {
 export function getAlarmText(timer: Timer): { title: string, body: string } {
   return { title: ALARM_TITLES[getCurrentBlock(timer).kind], body: formatNextStep(findNextBlock(timer)) }
 }
+
+/** Formats 384 as `6:24`. */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+}

@@ -1,9 +1,12 @@
 import type { Block } from './timer-plan'
-import { protocolKeySchema, rowIdSchema } from '@contracts/records'
+import { protocolKeySchema, rowIdSchema, sessionSchema } from '@contracts/records'
 import { z } from 'zod'
 import { getUtcOffsetMinutes, MS_PER_MINUTE } from '@/domain/dates'
 import { clampToRange } from '@/domain/math'
 import { listBlocks, timerPlanSchema } from './timer-plan'
+
+/** Pause appears where Start and Resume were, so a double tap would leave the timer paused, with no alarm. */
+const DOUBLE_TAP_MS = 500
 
 export const timerSchema = z.object({
   /** Becomes the id of the saved session. */
@@ -19,6 +22,8 @@ export const timerSchema = z.object({
   endedBlocksMs: z.array(z.int().min(0)),
   /** The time run in the current block before `statusChangedAtMs`. */
   elapsedMs: z.int().min(0),
+  /** The user's unsaved changes to the proposed session. */
+  reviewEdits: z.object(sessionSchema.shape).omit({ id: true, updatedAt: true, deleted: true }).partial(),
 }).refine(
   timer => timer.status === 'review' || timer.endedBlocksMs.length < listBlocks(timer.plan).length,
   'Expected status=review after the last block',
@@ -36,6 +41,7 @@ export function createTimer(options: Pick<Timer, 'id' | 'protocolKey' | 'plan'>,
     statusChangedAtMs: nowMs,
     endedBlocksMs: [],
     elapsedMs: 0,
+    reviewEdits: {},
   }
 }
 
@@ -74,6 +80,10 @@ export function isAlarmDue(timer: Timer, nowMs: number): boolean {
   return timer.status === 'running' && nowMs >= getAlarmAtMs(timer)
 }
 
+function canPause(timer: Timer, nowMs: number): boolean {
+  return timer.status === 'running' && !isAlarmDue(timer, nowMs) && nowMs - timer.statusChangedAtMs >= DOUBLE_TAP_MS
+}
+
 function endBlock(timer: Timer, nowMs: number): Timer {
   return {
     ...timer,
@@ -90,7 +100,7 @@ export function applyTimerEvent(timer: Timer, event: TimerEvent, nowMs: number):
     return timer
   switch (event) {
     case 'pause':
-      return timer.status === 'running' && !isAlarmDue(timer, nowMs)
+      return canPause(timer, nowMs)
         ? { ...timer, status: 'paused', statusChangedAtMs: nowMs, elapsedMs: getElapsedMs(timer, nowMs) }
         : timer
     case 'resume':

@@ -1,5 +1,4 @@
 import type { BackupFailure } from '@/api/api-error'
-import { CODE_LIFETIME_MINUTES } from '@contracts/api'
 import { toBackupFailure } from '@/api/api-error'
 import { formatDuration } from './format'
 
@@ -7,7 +6,7 @@ const SERVER_MESSAGE = 'The backup service isn’t responding properly. Try agai
 
 const MESSAGES: Record<Exclude<BackupFailure['code'], 'rate_limited'>, string> = {
   offline: 'No connection. Check your internet and try again.',
-  invalid_code: `That code is wrong or has expired. Use the one in the newest email within ${CODE_LIFETIME_MINUTES} minutes, or send a new code.`,
+  invalid_code: 'That code is wrong or has expired. Check the newest email, or send a new code.',
   mail_failed: 'We couldn’t send the email. Check the address and try again.',
   unauthorized: 'Your sign-in has expired. Sign in again first.',
   account_full: 'Your backup is full. Delete sessions you no longer need to make room.',

@@ -4,7 +4,7 @@ import type { Account } from './sync/account-document'
 import type { SignInFlow } from './sync/sign-in-flow'
 import type { SyncStatus } from './sync/sync-loop'
 import { createStore } from 'zustand/vanilla'
-import { toBackupFailure, unwrapResult } from '@/api/api-error'
+import { unwrapResult } from '@/api/api-error'
 import { leaveAccount } from '@/domain/sync/join-account'
 import { loadDocument, saveDocument } from './document-storage'
 import { requireApi, requireToken } from './sync/account-context'
@@ -71,14 +71,12 @@ export function createAccountStore(dependencies: AccountDependencies): AccountSt
         unwrapResult(await requireApi(context).deleteAccount(await requireToken(context)))
       }
       catch (error) {
-        if (toBackupFailure(error).code === 'unauthorized' && userId !== null && get().userId === userId)
-          updateAccount({ isExpired: true })
-        syncLoop.scheduleSync()
+        isDeleting = false
+        // Replaces the cancelled sync. If the token was refused, this sync also records the expiry.
+        void syncLoop.runSync()
         throw error
       }
-      finally {
-        isDeleting = false
-      }
+      isDeleting = false
       if (get().userId === userId)
         signOut()
       logbookStore.getState().updateLogbook(logbook => logbook.account?.userId === userId ? leaveAccount(logbook) : logbook)

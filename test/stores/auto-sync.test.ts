@@ -73,6 +73,13 @@ describe('automatic sync', () => {
     expect([phone.network.syncRequests.length, jest.getTimerCount()]).toEqual([1, 0])
   })
 
+  it('keeps retrying after a failed account deletion', async () => {
+    phone.network.mode = 'offline'
+    await expect(phone.account.deleteAccount()).rejects.toThrow()
+    await jest.advanceTimersByTimeAsync(0)
+    expect([phone.account.failure, jest.getTimerCount()]).toEqual([{ code: 'offline' }, 1])
+  })
+
   it('schedules nothing while signed out', () => {
     phone.account.signOut()
     phone.saveSession('local')

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen'
 import { StateView } from '@/components/ui/state-view'
 import { useAccount } from '@/hooks/use-account'
 import { useBackupStatus } from '@/hooks/use-backup-status'
+import { BackupFacts } from './backup-facts'
 import { BackupStatusCard } from './backup-status-card'
 import { DeleteAccountRow } from './delete-account-row'
 import { SignOutRow } from './sign-out-row'
@@ -22,6 +23,7 @@ export function AccountScreen(): ReactNode {
     return (
       <Screen title={TITLE} footer={<Button title="Sign in" onPress={() => router.navigate('/sign-in')} />}>
         <StateView icon={CloudOff} title="Backup is off" message="New logs are kept on this phone only. Sign in to back them up." />
+        <BackupFacts />
       </Screen>
     )
   }

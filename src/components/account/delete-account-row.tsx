@@ -47,7 +47,7 @@ export function DeleteAccountRow(): ReactNode {
         onConfirm={confirmDeletion}
         onClose={() => !deleteAccount.isPending && setIsConfirming(false)}
       >
-        <Banner icon={CreditCard} message="This does not cancel a subscription. Cancel it in your App Store or Google Play settings." />
+        <Banner icon={CreditCard} message="This does not cancel a subscription. You can cancel that in your phone’s app store." />
         <FieldError message={describeError(deleteAccount.error)} />
       </ConfirmSheet>
     </>

@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react'
 import { useState } from 'react'
+import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/field-error'
+import { Column } from '@/components/ui/layout'
 import { useRequestCodeMutation } from '@/hooks/queries/use-account-mutations'
 import { useCountdown } from '@/hooks/use-countdown'
 import { describeError } from '@/lib/backup-messages'
 import { showToast } from '@/lib/toast'
+import { MIN_TOUCH_SIZE } from '@/theme'
 
 const RESEND_DELAY_SECONDS = 30
 
 function CountdownButton({ isLoading, onPress }: { isLoading: boolean, onPress: () => void }): ReactNode {
   const remainingSeconds = useCountdown(RESEND_DELAY_SECONDS)
-  const title = remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
-  return <Button title={title} variant="secondary" isCompact disabled={remainingSeconds > 0} isLoading={isLoading} onPress={onPress} />
+  if (remainingSeconds === 0)
+    return <Button title="Send a new code" variant="secondary" isCompact isLoading={isLoading} onPress={onPress} />
+  return (
+    <Column justify="center" style={{ minHeight: MIN_TOUCH_SIZE }}>
+      <AppText variant="small" color="secondary" align="center" isTabular>{`You can ask for a new code in ${remainingSeconds} s`}</AppText>
+    </Column>
+  )
 }
 
 export function ResendButton({ email, onSent }: { email: string, onSent: () => void }): ReactNode {

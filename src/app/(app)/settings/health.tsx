@@ -1,0 +1,1 @@
+export { HealthAccessScreen as default } from '@/components/health/health-access-screen'

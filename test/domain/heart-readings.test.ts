@@ -32,6 +32,11 @@ describe('hrv', () => {
     expect(getMetrics([NIGHT, createHrvSample(50, '2027-01-10T23:30', STRAP), createHrvSample(20, '2027-01-11T09:00', STRAP)]).hrvMs).toBe(50)
   })
 
+  it('finds a sample inside the night that another UTC offset dates a day later', () => {
+    const night = createSleepSample('asleep', '2027-01-10T23:00:00-10:00', '2027-01-11T07:00:00-10:00')
+    expect(getMetrics([night, createHrvSample(50, '2027-01-12T02:00:00+10:00')]).hrvMs).toBe(50)
+  })
+
   it('takes one source, the one that recorded the night', () => {
     expect(getMetrics([NIGHT, createHrvSample(60, '2027-01-11T03:00'), createHrvSample(30, '2027-01-11T03:00', STRAP)]).hrvMs).toBe(60)
   })

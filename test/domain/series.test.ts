@@ -1,5 +1,6 @@
 import { aggregateSamples } from '@/domain/health/aggregate-samples'
 import { getDailyMetrics, listDailyMetrics } from '@/domain/health/daily-metrics'
+import { listLatestValues } from '@/domain/health/latest-values'
 import { getSeriesKey, getSeriesName, getSeriesValue, getWinningValue, listSeriesValues } from '@/domain/health/series'
 import { createHrvSample, createMorningSamples, createNight, createSourceDay, RING, WATCH } from '../factories/samples'
 
@@ -80,5 +81,11 @@ describe('listDailyMetrics', () => {
   it('lists the dates that have values, oldest first', () => {
     const days = { '2027-01-13': [WATCH_DAY], '2027-01-11': [WATCH_DAY] }
     expect(listDailyMetrics(days).map(({ date }) => date)).toEqual(['2027-01-11', '2027-01-13'])
+  })
+})
+
+describe('listLatestValues', () => {
+  it('lists the values of one origin, including those that lost their date', () => {
+    expect(listLatestValues(BOTH, 'health').map(({ latest }) => latest.value)).toEqual([45, 55, 480])
   })
 })

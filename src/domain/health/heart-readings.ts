@@ -52,9 +52,9 @@ export function groupReadingsByDay(readings: HeartReading[], sortedSessionWindow
 /** Returns the mean HRV inside `night`, else the mean from 00:00 to 10:00 of `dayNumber`, else null. */
 export function calculateNightHrv(readingsByDay: ReadonlyMap<number, HeartReading[]>, dayNumber: number, night: TimeSpan | undefined): number | null {
   const dayReadings = readingsByDay.get(dayNumber) ?? []
-  const nightReadings = night
-    ? [...readingsByDay.get(dayNumber - 1) ?? [], ...dayReadings].filter(({ startMs }) => startMs >= night.startMs && startMs <= night.endMs)
-    : []
+  // The next day matters after travel, when only the sleep samples state their UTC offset.
+  const nearbyReadings = (readingsByDay.get(dayNumber - 1) ?? []).concat(dayReadings, readingsByDay.get(dayNumber + 1) ?? [])
+  const nightReadings = night ? nearbyReadings.filter(({ startMs }) => startMs >= night.startMs && startMs <= night.endMs) : []
   const readings = nightReadings.length > 0
     ? nightReadings
     : dayReadings.filter(({ startAt, startMs }) => toWallClockMs(startAt, startMs) <= dayNumber * MS_PER_DAY + MORNING_END_MS)

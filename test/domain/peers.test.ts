@@ -1,6 +1,7 @@
 import { getReportSoFar } from '@/domain/comparison/report'
 import { PEER_NORMS } from '@/domain/peers/peer-norms'
 import { calculatePeerRank, compareWithPeers, getPeerPercentile } from '@/domain/peers/peer-position'
+import { formatPeerGroup, formatPeerRank } from '@/domain/peers/peer-text'
 import { createReportInput, createTargetWeek } from '../factories/report-input'
 
 const WEEK_AT_41 = [41, 41, 41, 41, 41, 41, 41]
@@ -57,5 +58,15 @@ describe('bundled norms', () => {
   it('have age bands without gaps or overlaps', () => {
     for (const rows of tables)
       expect(rows.slice(1).map(({ ageMin }) => ageMin)).toEqual(rows.slice(0, -1).map(({ ageMax }) => ageMax + 1))
+  })
+})
+
+describe('peer text', () => {
+  it.each([[31, '31st'], [42, '42nd'], [73, '73rd'], [50, '50th'], [66, '66th'], ['below_25th', 'Below the 25th'], ['above_75th', 'Above the 75th']] as const)('words the rank %s', (rank, expected) => {
+    expect(formatPeerRank(rank)).toBe(`${expected} percentile`)
+  })
+
+  it('words an age band without an upper limit', () => {
+    expect(formatPeerGroup({ sex: 'male', norm: PEER_NORMS.sleep.male.at(-1)! })).toBe('men aged 65 and over')
   })
 })

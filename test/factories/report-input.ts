@@ -2,7 +2,7 @@ import type { Profile } from '@contracts/records'
 import type { HealthDays, SourceDay } from '@/domain/health/health-days'
 import { addDays } from '@/domain/dates'
 import { createEnrollment, createLogbook, createProfile, createSession } from './records'
-import { createNight, createSourceDay } from './samples'
+import { createMorningSamples, createNight, createSourceDay } from './samples'
 
 export const FIRST_MONDAY = '2026-09-07'
 
@@ -66,4 +66,13 @@ export function createReportInput(weeks: WeekFixture[], profile: Partial<Profile
     sessions: weeks.flatMap((week, weekIndex) => week.sessionDays.map(dayIndex => createSession(`${getDate(weekIndex, dayIndex)}T18:00`))),
   })
   return { logbook, days, today: getDate(weeks.length) }
+}
+
+/** Returns the samples from which the app aggregates the values of `weeks`. */
+export function createReportSamples(weeks: WeekFixture[]) {
+  return weeks.flatMap((week, weekIndex) => [0, 1, 2, 3, 4, 5, 6].flatMap(dayIndex => createMorningSamples(getDate(weekIndex, dayIndex), {
+    hrvMs: getDayValue(week.hrv, dayIndex),
+    rhrBpm: getDayValue(week.rhr, dayIndex),
+    sleepMinutes: getDayValue(week.sleep, dayIndex),
+  })))
 }

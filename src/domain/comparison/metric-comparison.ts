@@ -17,7 +17,6 @@ export const TREND_WEEK_COUNT = 8
 /** One week of the chart. `mean` covers the week's compared days and is null when they have no value. */
 export interface TrendPoint extends ComparedWeek {
   mean: number | null
-  valueCount: number
 }
 
 /** Means and `effect` are in ms for `hrv`, bpm for `rhr` and minutes asleep for `sleep`. */
@@ -47,10 +46,7 @@ export function isBetter(metric: Metric, isHigher: boolean): boolean {
 
 function listTrendPoints(column: SeriesColumn, weeks: readonly ComparedWeek[]): TrendPoint[] {
   const firstIndex = Math.max(0, weeks.length - TREND_WEEK_COUNT)
-  return weeks.slice(firstIndex).map((week, offset) => {
-    const values = listComparedValues(column, week, firstIndex + offset)
-    return { ...week, mean: calculateMean(values), valueCount: values.length }
-  })
+  return weeks.slice(firstIndex).map((week, offset) => ({ ...week, mean: calculateMean(listComparedValues(column, week, firstIndex + offset)) }))
 }
 
 /** Compares `metric` over every week of `timeline`. */

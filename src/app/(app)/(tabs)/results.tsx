@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { TabScreen } from '@/components/ui/tab-screen'
+import { SubscriptionGate } from '@/components/paywall/subscription-gate'
+import { ResultsScreen } from '@/components/results/results-screen'
 
 export default function ResultsRoute(): ReactNode {
-  return <TabScreen title="Results" />
+  return <SubscriptionGate isTab><ResultsScreen /></SubscriptionGate>
 }

@@ -20,7 +20,9 @@ const DEFINITIONS = {
   'no-hrv': createScenario('A wearable without HRV', { wearable: { ...WATCH, hrv: null } }),
   'no-stages': createScenario('A wearable without sleep stages', { wearable: { ...WATCH, hasStages: false } }),
   'no-morning': createScenario('No data from this morning', { morning: null }),
+  'first-night': createScenario('The first night with a wearable', { finishedWeekCount: 0, healthDayCount: 1 }),
   'denied': createScenario('Health permission denied', { permission: 'denied', isSubscribed: false }),
+  'unpaid': createScenario('Sixteen weeks without a subscription', { isSubscribed: false }),
   'ten-years': {
     ...createScenario('Ten years and 2,500 sessions', { healthDayCount: TEN_YEARS.dayCount }),
     createLogbook: nowMs => generateHistory({ ...TEN_YEARS, seed: SCENARIO_SEED, nowMs }).logbook,

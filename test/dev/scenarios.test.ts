@@ -60,6 +60,10 @@ describe.each(TIMES)('at %s', (time) => {
     expect((await loadScenario('no-morning', nowMs)).readiness.hasMorningData).toBe(false)
   })
 
+  it('first-night has no baseline', async () => {
+    expect((await loadScenario('first-night', nowMs)).readiness.inputs.hrv.baselineDayCount).toBe(0)
+  })
+
   it('ramp is in its second week', async () => {
     expect((await loadScenario('ramp', nowMs)).weeks.at(-1).goal.rampWeek).toBe(2)
   })

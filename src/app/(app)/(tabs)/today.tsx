@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react'
-import { TabScreen } from '@/components/ui/tab-screen'
-
-export default function TodayRoute(): ReactNode {
-  return <TabScreen title="Today" />
-}
+export { TodayScreen as default } from '@/components/today/today-screen'

@@ -11,6 +11,7 @@ import { createHealthStore } from './health-store'
 import { createLogbookStore } from './logbook-store'
 import { createPreferencesStore } from './preferences-store'
 import { createTimerStore } from './timer-store'
+import { resumePendingImport } from './transfer/import-user-data'
 
 export interface Stores {
   logbook: LogbookStore
@@ -23,10 +24,10 @@ export interface Stores {
 
 export type StoreServices = Pick<Services, 'storage' | 'healthStorage' | 'tokenStorage' | 'healthSource' | 'ringSource' | 'notifier' | 'billing' | 'api' | 'createId'>
 
-/** Loads and validates every stored document. */
+/** Loads and validates every stored document, and finishes an interrupted import. */
 export function createStores({ storage, healthStorage, tokenStorage, healthSource, ringSource, notifier, billing, api, createId }: StoreServices): Stores {
   const logbookStore = createLogbookStore({ storage, createId })
-  return {
+  const stores: Stores = {
     logbook: logbookStore,
     preferences: createPreferencesStore({ storage }),
     health: createHealthStore({ storage: healthStorage, healthSource, ringSource, logbookStore }),
@@ -34,4 +35,6 @@ export function createStores({ storage, healthStorage, tokenStorage, healthSourc
     entitlement: createEntitlementStore({ storage, billing }),
     account: createAccountStore({ storage, api, tokenStorage, logbookStore, createId }),
   }
+  resumePendingImport(stores, healthStorage)
+  return stores
 }

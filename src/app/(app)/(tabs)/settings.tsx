@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react'
-import { TabScreen } from '@/components/ui/tab-screen'
-
-export default function SettingsRoute(): ReactNode {
-  return <TabScreen title="Settings" />
-}
+export { SettingsScreen as default } from '@/components/settings/settings-screen'

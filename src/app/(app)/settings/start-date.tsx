@@ -1,0 +1,1 @@
+export { StartDateScreen as default } from '@/components/settings/start-date-screen'

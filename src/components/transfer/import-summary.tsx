@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import type { ImportPreview } from '@/domain/transfer/plan-import'
+import Flame from 'lucide-react-native/icons/flame'
+import HeartPulse from 'lucide-react-native/icons/heart-pulse'
+import Pencil from 'lucide-react-native/icons/pencil'
+import UserRound from 'lucide-react-native/icons/user-round'
+import { PROTOCOL_CARDS } from '@/components/protocols/protocol-cards'
+import { ListRow, ListSection } from '@/components/ui/list'
+import { formatCount } from '@/domain/plural'
+import { PROTOCOL_NAMES } from '@/domain/protocols/weekly-goal'
+
+export function formatDeletedSessions({ deletedSessionCount }: ImportPreview): string | undefined {
+  if (deletedSessionCount === 0)
+    return undefined
+  return `${formatCount(deletedSessionCount, 'session')} that you deleted after this export will stay deleted.`
+}
+
+/** Lists what an import will change. */
+export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNode {
+  const { addedSessionCount, updatedSessionCount, changedEnrollmentCount, healthDayCount, protocolKey } = preview
+  const { icon, tone } = PROTOCOL_CARDS[protocolKey]
+  return (
+    <ListSection title="What will change" footer={formatDeletedSessions(preview)}>
+      {addedSessionCount > 0 && <ListRow icon={Flame} tone="hot" title={`${formatCount(addedSessionCount, 'session')} added`} />}
+      {updatedSessionCount > 0 && <ListRow icon={Pencil} tone="hot" title={`${formatCount(updatedSessionCount, 'session')} updated`} subtitle="The file has newer edits" />}
+      {healthDayCount > 0 && <ListRow icon={HeartPulse} tone="sleep" title={`${formatCount(healthDayCount, 'day')} of health values`} subtitle="HRV, resting heart rate and sleep" />}
+      {changedEnrollmentCount > 0 && (
+        <ListRow icon={icon} tone={tone} title="Protocol history" subtitle={`You’ll be on ${PROTOCOL_NAMES[protocolKey]}`} />
+      )}
+      {preview.changesProfile && (
+        <ListRow icon={UserRound} title="Profile and settings" subtitle={preview.replacesSetup ? 'Restored from the file' : 'The file has newer edits'} />
+      )}
+    </ListSection>
+  )
+}

@@ -5,6 +5,7 @@ import { createMMKV } from 'react-native-mmkv'
 import { createBackupApi } from '@/api/create-backup-api'
 import { createAlarmPlayer } from '@/services/alarm-player/create-alarm-player'
 import { createLogbookStore } from '@/stores/logbook-store'
+import { delayReads } from './fakes/delay-reads'
 import { createDevTokenStorage } from './fakes/dev-token-storage'
 import { createSandboxBilling } from './fakes/sandbox-billing'
 import { DEV_SERVER_PORT } from './ports'
@@ -29,8 +30,8 @@ export function createDevServices({ options, hostname, services }: DevPlatform):
     storage,
     healthStorage: createMMKV({ id: `${options.scenario}.health` }),
     tokenStorage: createDevTokenStorage(systemStorage),
-    healthSource: scenario.createHealthSource(nowMs, systemStorage),
-    ringSource: scenario.createRingSource(nowMs, systemStorage),
+    healthSource: delayReads(scenario.createHealthSource(nowMs, systemStorage)),
+    ringSource: delayReads(scenario.createRingSource(nowMs, systemStorage)),
     alarmPlayer: createAlarmPlayer(),
     billing: createSandboxBilling({ storage: systemStorage, mode: options.billing, isSubscribed: scenario.isSubscribed }),
     api: createBackupApi(options.apiUrl ?? `http://${hostname}:${DEV_SERVER_PORT}`),

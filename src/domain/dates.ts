@@ -9,6 +9,9 @@ export const MS_PER_HOUR = 60 * MS_PER_MINUTE
 export const MS_PER_DAY = 24 * MS_PER_HOUR
 export const DAYS_PER_WEEK = 7
 
+const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY
+const FIRST_MONDAY_MS = Date.parse('1970-01-05')
+
 export function toInstant(timeMs: number): string {
   return new Date(timeMs).toISOString()
 }
@@ -41,11 +44,21 @@ export function countDaysBetween(from: DateKey, to: DateKey): number {
 
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: DateKey): number {
-  return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK
+  return countDaysBetween(getWeekStart(date), date)
+}
+
+/** Numbers the Monday-to-Sunday week of a time on a wall clock at `utcOffsetMinutes`, without formatting a date. */
+export function getWeekNumber(timeMs: number, utcOffsetMinutes: number): number {
+  return Math.floor((timeMs + utcOffsetMinutes * MS_PER_MINUTE - FIRST_MONDAY_MS) / MS_PER_WEEK)
+}
+
+/** Returns the Monday of a week from `getWeekNumber`. */
+export function toWeekStart(weekNumber: number): DateKey {
+  return toDateKey(FIRST_MONDAY_MS + weekNumber * MS_PER_WEEK, 0)
 }
 
 export function getWeekStart(date: DateKey): DateKey {
-  return addDays(date, -getWeekdayIndex(date))
+  return toWeekStart(getWeekNumber(Date.parse(date), 0))
 }
 
 export function getWeekEnd(weekStart: DateKey): DateKey {

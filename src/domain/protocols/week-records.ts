@@ -1,8 +1,8 @@
 import type { Enrollment, Session } from '@contracts/records'
 import type { WeeklyGoal } from './weekly-goal'
 import type { DateKey } from '@/domain/dates'
-import { DAYS_PER_WEEK, getWeekEnd, getWeekStart, listDates } from '@/domain/dates'
-import { getSessionDate, selectSessionsBetween } from '@/domain/logbook/sessions'
+import { DAYS_PER_WEEK, getWeekEnd, getWeekNumber, getWeekStart, listDates, toWeekStart } from '@/domain/dates'
+import { selectSessionsBetween } from '@/domain/logbook/sessions'
 import { calculateSum } from '@/domain/math'
 import { findWeeklyGoal, getCurrentGoal, sortEnrollments } from './weekly-goal'
 
@@ -53,16 +53,16 @@ function createWeekRecord(weekStart: DateKey, goal: WeeklyGoal, sessions: Sessio
 
 /** Groups sessions by the Monday of their week, keeping their order. */
 export function groupSessionsByWeek(sessions: readonly Session[]): Map<DateKey, Session[]> {
-  const sessionsByWeek = new Map<DateKey, Session[]>()
+  const sessionsByWeek = new Map<number, Session[]>()
   for (const session of sessions) {
-    const weekStart = getWeekStart(getSessionDate(session))
-    const weekSessions = sessionsByWeek.get(weekStart)
+    const weekNumber = getWeekNumber(Date.parse(session.startedAt), session.utcOffsetMinutes)
+    const weekSessions = sessionsByWeek.get(weekNumber)
     if (weekSessions)
       weekSessions.push(session)
     else
-      sessionsByWeek.set(weekStart, [session])
+      sessionsByWeek.set(weekNumber, [session])
   }
-  return sessionsByWeek
+  return new Map(Array.from(sessionsByWeek, ([weekNumber, weekSessions]) => [toWeekStart(weekNumber), weekSessions]))
 }
 
 /** Lists every week from the first enrollment's through the week of `today`, oldest first. */

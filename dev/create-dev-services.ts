@@ -7,6 +7,7 @@ import { createAlarmPlayer } from '@/services/alarm-player/create-alarm-player'
 import { createLogbookStore } from '@/stores/logbook-store'
 import { delayReads } from './fakes/delay-reads'
 import { createDevTokenStorage } from './fakes/dev-token-storage'
+import { applyHealthMode } from './fakes/health-modes'
 import { createSandboxBilling } from './fakes/sandbox-billing'
 import { DEV_SERVER_PORT } from './ports'
 import { SCENARIOS } from './scenarios'
@@ -30,7 +31,7 @@ export function createDevServices({ options, hostname, services }: DevPlatform):
     storage,
     healthStorage: createMMKV({ id: `${options.scenario}.health` }),
     tokenStorage: createDevTokenStorage(systemStorage),
-    healthSource: delayReads(scenario.createHealthSource(nowMs, systemStorage)),
+    healthSource: delayReads(applyHealthMode(scenario.createHealthSource(nowMs, systemStorage), options.health)),
     ringSource: delayReads(scenario.createRingSource(nowMs, systemStorage)),
     alarmPlayer: createAlarmPlayer(),
     billing: createSandboxBilling({ storage: systemStorage, mode: options.billing, isSubscribed: scenario.isSubscribed }),

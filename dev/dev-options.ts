@@ -1,5 +1,6 @@
 import type { ScenarioKey } from './scenarios'
 import { z } from 'zod'
+import { HEALTH_MODES } from './fakes/health-modes'
 import { BILLING_MODES } from './fakes/sandbox-billing'
 import { SCENARIOS } from './scenarios'
 
@@ -9,6 +10,7 @@ export const SCENARIO_KEYS = Object.keys(SCENARIOS) as ScenarioKey[]
 export const devOptionsSchema = z.object({
   scenario: z.enum(SCENARIO_KEYS).default('fresh'),
   billing: z.enum(BILLING_MODES).default('sandbox'),
+  health: z.enum(HEALTH_MODES).default('normal'),
   notifications: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
   apiUrl: z.url().optional(),
 })

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { parseArgs } from 'node:util'
 import { SCENARIO_KEYS } from '../dev-options'
-import { BILLING_MODES } from '../fakes/sandbox-billing'
 import { DEV_PREVIEW_PORT, DEV_SERVER_PORT } from '../ports'
 import { SCENARIOS } from '../scenarios'
 import { DEFAULT_DATABASE_URL } from '../server/default-database-url'
@@ -14,7 +13,7 @@ function printAddresses(): void {
   console.log(`\nAfterheat preview: ${PREVIEW_URL}\n\nScenarios (in a development build, use the developer menu):`)
   for (const key of SCENARIO_KEYS)
     console.log(`  ${`${PREVIEW_URL}/?scenario=${key}`.padEnd(46)}${SCENARIOS[key].title}`)
-  console.log(`Add &billing=${BILLING_MODES.join('|')} or &notifications=denied to try failures.\n`)
+  console.log('docs/development.md lists the options for billing, health and notification failures.\n')
 }
 
 async function startBackend(host: string): Promise<{ stop: () => Promise<void> } | null> {

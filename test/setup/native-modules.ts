@@ -3,7 +3,12 @@ jest.mock('react-native-reanimated/mock', () => ({ ...jest.requireActual('react-
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'))
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }))
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  renderToImageAsync: async () => ({ uri: 'file:///glyph.png', width: 24, height: 24, scale: 1 }),
+}))
 
 // The preset's AppState never emits. `setAppState` drives this one.
 jest.mock('react-native/Libraries/AppState/AppState', () => {

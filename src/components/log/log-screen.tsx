@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button'
 import { StateView } from '@/components/ui/state-view'
 import { TabListScreen } from '@/components/ui/tab-screen'
 import { listLogWeeks } from '@/domain/logbook/log-weeks'
+import { useFocusedValue } from '@/hooks/use-focused-value'
 import { useProfile, useSessionHistory } from '@/hooks/use-logbook'
 import { useToday } from '@/hooks/use-today'
 import { WeekSection } from './week-section'
@@ -19,18 +20,18 @@ function EmptyLog(): ReactNode {
 }
 
 export function LogScreen(): ReactNode {
-  const history = useSessionHistory()
+  const history = useFocusedValue(useSessionHistory())
   const today = useToday()
   const { unit } = useProfile()
   return (
     <TabListScreen
       title="Log"
       action={<Button title="Add past session" icon={Plus} variant="secondary" isCompact onPress={() => router.navigate('/session/new')} />}
-      data={listLogWeeks(history, today)}
+      data={history && listLogWeeks(history, today)}
       keyExtractor={week => week.weekStart}
       renderItem={({ item }) => <WeekSection week={item} today={today} unit={unit} />}
       initialNumToRender={4}
-      ListEmptyComponent={EmptyLog}
+      ListEmptyComponent={history && EmptyLog}
     />
   )
 }

@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react'
 import { Stack } from 'expo-router'
-import { useStores } from '@/hooks/use-app-context'
-import { useForeground } from '@/hooks/use-foreground'
+import { useEntitlementRefresh } from '@/hooks/use-entitlement-refresh'
+import { useHealthRefresh } from '@/hooks/use-health-refresh'
 import { useIsOnboarded } from '@/hooks/use-logbook'
 import { useStackOptions } from '@/hooks/use-stack-options'
+import { useTimerAlarm } from '@/hooks/use-timer-alarm'
 
-function AppStack(): ReactNode {
-  const stackOptions = useStackOptions()
-  const stores = useStores()
-  useForeground(() => {
-    void stores.health.getState().refresh()
-    void stores.entitlement.getState().refresh()
-  })
-  return (
-    <Stack screenOptions={stackOptions}>
-      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-    </Stack>
-  )
+/** A sibling of the stack, so that the state these hooks read does not re-render it. */
+function BackgroundTasks(): null {
+  useHealthRefresh()
+  useEntitlementRefresh()
+  useTimerAlarm()
+  return null
 }
 
 /** Renders its screens only while there is a profile and an enrollment, so that they can rely on both. */
 export function AppNavigator(): ReactNode {
-  return useIsOnboarded() ? <AppStack /> : null
+  const stackOptions = useStackOptions()
+  const isOnboarded = useIsOnboarded()
+  if (!isOnboarded)
+    return null
+  return (
+    <>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="timer" options={{ presentation: 'fullScreenModal' }} />
+      </Stack>
+      <BackgroundTasks />
+    </>
+  )
 }

@@ -4,10 +4,17 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect } from 'react'
 import { useAppFonts } from '@/hooks/use-app-fonts'
+import { useAutoSync } from '@/hooks/use-auto-sync'
 import { useIsOnboarded } from '@/hooks/use-logbook'
 import { useStackOptions } from '@/hooks/use-stack-options'
 import { useTheme } from '@/hooks/use-theme'
 import { UnreadableDataSheet } from './unreadable-data-sheet'
+
+/** Renders after the stack, because an expired token navigates to sign-in. */
+function AutoSync(): null {
+  useAutoSync()
+  return null
+}
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme()
@@ -35,6 +42,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="onboarding" options={{ headerShown: false, animation: 'fade' }} />
         </Stack.Protected>
       </Stack>
+      <AutoSync />
       <UnreadableDataSheet />
     </ThemeProvider>
   )

@@ -25,7 +25,7 @@ export interface ServerOptions {
 export async function createServer(config: Config, { getNowMs = Date.now, logStream }: ServerOptions = {}): Promise<FastifyInstance> {
   await migrateDatabase(config.DATABASE_URL)
   const context: Context = {
-    database: connectDatabase(config.DATABASE_URL, { query_timeout: QUERY_TIMEOUT_MS }),
+    database: connectDatabase(config.DATABASE_URL, QUERY_TIMEOUT_MS),
     mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
     getNowMs,
   }

@@ -1,11 +1,9 @@
-import type { PoolConfig } from 'pg'
 import type { Database } from './schema'
 import { Kysely, PostgresDialect } from 'kysely'
 import { Pool } from 'pg'
+import { adaptPool } from './adapt-pool'
 
 const CONNECTION_TIMEOUT_MS = 5000
-/** Also retires a connection whose peer vanished without closing it, as in a failover. */
-const CONNECTION_LIFETIME_SECONDS = 300
 
 /** pg emits `error` when a connection drops, which ends a process that has no listener. */
 function ignoreConnectionError(): void {
@@ -13,14 +11,9 @@ function ignoreConnectionError(): void {
 }
 
 /** Connections open on first use, and again after PostgreSQL restarts. */
-export function connectDatabase(databaseUrl: string, poolConfig: PoolConfig = {}): Database {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
-    ...poolConfig,
-  })
+export function connectDatabase(databaseUrl: string, queryTimeoutMs?: number): Database {
+  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, query_timeout: queryTimeoutMs })
   pool.on('error', ignoreConnectionError)
   pool.on('connect', client => client.on('error', ignoreConnectionError))
-  return new Kysely({ dialect: new PostgresDialect({ pool }) })
+  return new Kysely({ dialect: new PostgresDialect({ pool: adaptPool(pool) }) })
 }

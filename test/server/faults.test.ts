@@ -179,6 +179,14 @@ describe('database outage', () => {
   })
 })
 
+describe('mail outage', () => {
+  it('answers mail_failed when the SMTP server is unreachable', async () => {
+    const instance = await startInstance()
+    await sink.stop()
+    expect(getOutcome(await instance.requestCode(createEmail()))).toBe('mail_failed')
+  })
+})
+
 describe('two instances on one database', () => {
   let first: Instance
   let second: Instance

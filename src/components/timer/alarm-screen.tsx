@@ -3,7 +3,7 @@ import type { Timer } from '@/domain/timer/timer'
 import { Stack } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import BellRing from 'lucide-react-native/icons/bell-ring'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from '@/components/ui/app-text'
@@ -17,8 +17,8 @@ import { useTimer } from '@/hooks/use-timer'
 import { radius, spacing } from '@/theme'
 import { BLOCK_STYLES } from './block-styles'
 
-const BELL_SIZE = 132
-const HALO_SIZE = 232
+/** The bell's share of the window height at the default text size. It shrinks as the text grows. */
+const HALO_HEIGHT_RATIO = 0.28
 
 const PULSE_ANIMATION = {
   animationName: { from: { transform: [{ scale: 0.78 }] }, to: { transform: [{ scale: 1 }] } },
@@ -31,15 +31,16 @@ const PULSE_ANIMATION = {
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingHorizontal: spacing.xl },
   center: { alignItems: 'center', justifyContent: 'center' },
-  haloArea: { width: HALO_SIZE, height: HALO_SIZE },
   halo: { borderRadius: radius.pill, opacity: 0.16 },
-  bell: { width: BELL_SIZE, height: BELL_SIZE, borderRadius: radius.pill },
+  bell: { width: '58%', height: '58%', borderRadius: radius.pill },
 })
 
 /** The whole screen is one button, for wet hands. */
 export function AlarmScreen({ timer }: { timer: Timer }): ReactNode {
   const { colors, isDark } = useTheme()
   const insets = useSafeAreaInsets()
+  const { height, fontScale } = useWindowDimensions()
+  const haloSize = height * HALO_HEIGHT_RATIO / Math.max(1, fontScale)
   const isMotionReduced = useReducedMotion()
   const sendEvent = useTimer(state => state.sendEvent)
   const { title, body } = getAlarmText(timer)
@@ -55,10 +56,10 @@ export function AlarmScreen({ timer }: { timer: Timer }): ReactNode {
       <Stack.Screen options={{ title: '', headerBackVisible: false, headerLeft: () => null, headerRight: undefined }} />
       <StatusBar style={isDark ? 'dark' : 'light'} />
       <Column fill gap="xl" align="center" justify="center">
-        <View style={[styles.haloArea, styles.center]}>
+        <View style={[styles.center, { width: haloSize, height: haloSize }]}>
           <Animated.View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors.inverse }, !isMotionReduced && PULSE_ANIMATION]} />
           <View style={[styles.bell, styles.center, { backgroundColor: colors.inverse }]}>
-            <Icon icon={BellRing} size={56} color={tone} />
+            <Icon icon={BellRing} size={haloSize / 4} color={tone} />
           </View>
         </View>
         <Column gap="sm">

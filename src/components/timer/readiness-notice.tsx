@@ -12,8 +12,8 @@ interface ReadinessNoticeProps {
 }
 
 const NOTICES = {
-  go_gentle: { icon: Feather, tone: 'cold', title: 'Today’s call is Go gentle', message: 'A shorter time in the heat suits today.' },
-  skip: { icon: Moon, tone: 'sleep', title: 'Today’s call is Skip', message: 'Rest suits today. If you go in, keep it short.' },
+  go_gentle: { icon: Feather, tone: 'cold', title: 'Today’s call is Go gentle', message: 'Less time in the heat suits today.' },
+  skip: { icon: Moon, tone: 'sleep', title: 'Today’s call is Skip', message: 'If you still go in, keep it short.' },
 } as const
 
 export function ReadinessNotice({ protocolHotMinutes, hotMinutes, onChangeHotMinutes }: ReadinessNoticeProps): ReactNode {

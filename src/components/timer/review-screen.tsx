@@ -27,7 +27,7 @@ function ReviewHeading({ timer }: { timer: Timer }): ReactNode {
       <IconCircle icon={Check} tone="hot" size={48} />
       <Column fill>
         <AppText role="heading" variant="title">Session done</AppText>
-        <AppText variant="small" color="secondary">{hasIncompleteSets ? 'Only the sets you completed are counted.' : 'Check the times, then drink some water.'}</AppText>
+        <AppText variant="small" color="secondary">{hasIncompleteSets ? 'Only the sets you completed are counted.' : 'Check the times, then save.'}</AppText>
       </Column>
     </Row>
   )

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/layout'
 import { formatNextStep } from '@/domain/timer/block-text'
 import { findNextBlock, getCurrentBlock } from '@/domain/timer/timer'
 import { useTimer } from '@/hooks/use-timer'
+import { spacing } from '@/theme'
 import { BlockTrack } from './block-track'
 
 function getAlarmHint({ status }: Timer, delivery: AlarmDelivery | null): { icon: IconComponent, color: ColorName, text: string } {
@@ -31,9 +32,9 @@ export function SessionProgressCard({ timer }: { timer: Timer }): ReactNode {
 
   return (
     <Card>
-      <Row justify="space-between" wrap style={{ columnGap: 12 }}>
+      <Row justify="space-between" wrap style={{ columnGap: spacing.md }}>
         <AppText variant="smallStrong">{sets > 1 ? `Set ${block.setIndex + 1} of ${sets}` : `${block.minutes} min ${block.kind}`}</AppText>
-        <AppText variant="small" color="secondary">{formatNextStep(findNextBlock(timer))}</AppText>
+        <AppText variant="small" color="secondary">{formatNextStep(findNextBlock(timer), timer.status === 'waiting' ? 'Then' : 'Next')}</AppText>
       </Row>
       <BlockTrack plan={timer.plan} />
       <Row gap="sm">

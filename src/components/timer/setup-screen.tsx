@@ -42,12 +42,7 @@ export function SetupScreen(): ReactNode {
     <Screen
       title="New session"
       headerLeft={<IconButton icon={X} label="Close" onPress={navigateBack} />}
-      footer={(
-        <>
-          <AppText variant="caption" color="secondary" align="center">Drink water, skip alcohol, and step out if you feel unwell.</AppText>
-          <Button title="Start" icon={Play} onPress={() => trySave(() => startTimer(goal.protocolKey, plan))} />
-        </>
-      )}
+      footer={<Button title="Start" icon={Play} onPress={() => trySave(() => startTimer(goal.protocolKey, plan))} />}
     >
       <AlarmWarning />
       {permission === 'undetermined' && (
@@ -56,6 +51,7 @@ export function SetupScreen(): ReactNode {
       <ReadinessNotice protocolHotMinutes={defaultPlan.hotMinutes} hotMinutes={plan.hotMinutes} onChangeHotMinutes={hotMinutes => changePlan({ hotMinutes })} />
       <TimerDial seconds={plan.hotMinutes * 60} fraction={1} tone="hot" sizeRange={DIAL_SIZE_RANGE} caption={getDialCaption(goal)} />
       <PlanFields plan={plan} defaultPlan={defaultPlan} onChange={changePlan} />
+      <AppText variant="caption" color="secondary" align="center">Drink water, skip alcohol, and step out if you feel unwell.</AppText>
     </Screen>
   )
 }

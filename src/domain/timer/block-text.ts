@@ -6,8 +6,8 @@ export const BLOCK_NAMES: Record<BlockKind, string> = { hot: 'Hot', cold: 'Cold'
 
 const ALARM_TITLES: Record<BlockKind, string> = { hot: 'Time to step out', cold: 'Out of the cold', rest: 'Rest is over' }
 
-export function formatNextStep(nextBlock: Block | undefined): string {
-  return nextBlock ? `Next: ${nextBlock.kind}, ${nextBlock.minutes} min` : 'Next: review and save'
+export function formatNextStep(nextBlock: Block | undefined, prefix: string = 'Next'): string {
+  return nextBlock ? `${prefix}: ${nextBlock.kind}, ${nextBlock.minutes} min` : `${prefix}: review and save`
 }
 
 /** Returns the text that the alarm screen and the notification show at the end of the current block. */

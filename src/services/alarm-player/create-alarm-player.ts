@@ -3,12 +3,7 @@ import type { AlarmPlayer } from './alarm-player'
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 import { Vibration } from 'react-native'
-
-const SOUND_ASSETS: Record<AlarmSound, number> = {
-  bell: require('../../assets/sounds/bell.wav'),
-  pulse: require('../../assets/sounds/pulse.wav'),
-  rise: require('../../assets/sounds/rise.wav'),
-}
+import { SOUND_ASSETS } from './sound-assets'
 
 const VIBRATION_STEP_MS = 700
 

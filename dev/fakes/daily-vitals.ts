@@ -10,13 +10,14 @@ export interface DailyVitals {
   hrvMs: number
   rhrBpm: number
   sleepMinutes: number
+  /** The most times that sleep is interrupted. */
+  awakeRunCount: number
 }
 
 /** Fixes one date's vitals against the mean of the 7 days before it, which fixes its readiness call. */
-export interface Morning {
+export interface Morning extends Pick<DailyVitals, 'sleepMinutes' | 'awakeRunCount'> {
   hrvFactor: number
   rhrChangeBpm: number
-  sleepMinutes: number
 }
 
 export interface VitalsModel {
@@ -40,6 +41,7 @@ export function generateDailyVitals({ seed, weekPattern }: VitalsModel, date: Da
     hrvMs: 46 + 2.8 * recovery + (isTargetWeek(weekPattern, date) ? TARGET_WEEK_HRV_GAIN_MS : 0),
     rhrBpm: Math.round(55 - 0.8 * recovery + 1.3 * random.getNormal()),
     sleepMinutes: Math.round(425 + 24 * random.getNormal()),
+    awakeRunCount: random.getInteger(4, 8),
   }
 }
 
@@ -49,5 +51,6 @@ export function generateMorningVitals(model: VitalsModel, date: DateKey, morning
     hrvMs: morning.hrvFactor * calculateSum(priorDays.map(day => day.hrvMs)) / DAYS_PER_WEEK,
     rhrBpm: morning.rhrChangeBpm + Math.round(calculateSum(priorDays.map(day => day.rhrBpm)) / DAYS_PER_WEEK),
     sleepMinutes: morning.sleepMinutes,
+    awakeRunCount: morning.awakeRunCount,
   }
 }

@@ -76,7 +76,7 @@ function generateWakeMs(date: DateKey, nowMs: number, random: Random): number {
 
 function generateDaySamples({ seed, nowMs, wearable }: SampleHistory, date: DateKey, vitals: DailyVitals): HealthSample[] {
   const random = createRandom(seed, wearable.sourceId, date)
-  const segments = generateSleepSegments(vitals.sleepMinutes, random)
+  const segments = generateSleepSegments(vitals, random)
   const wakeMs = generateWakeMs(date, nowMs, random)
   const night = { startMs: wakeMs - calculateSum(segments.map(segment => segment.minutes)) * MS_PER_MINUTE, endMs: wakeMs }
   const day = { startMs: toLocalMidnight(date).getTime(), endMs: Math.min(toLocalMidnight(date).setHours(23, 50), nowMs) }

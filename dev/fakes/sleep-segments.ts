@@ -1,3 +1,4 @@
+import type { DailyVitals } from './daily-vitals'
 import type { Random } from './seeded-random'
 import type { SleepStage } from '@/domain/health/health-sample'
 import { calculateSum } from '@/domain/math'
@@ -17,7 +18,7 @@ const SLEEP_CYCLES = [
 ]
 
 /** Returns consecutive segments that start and end asleep and hold exactly `sleepMinutes` of sleep. */
-export function generateSleepSegments(sleepMinutes: number, random: Random): SleepSegment[] {
+export function generateSleepSegments({ sleepMinutes, awakeRunCount }: DailyVitals, random: Random): SleepSegment[] {
   const deepMinutes = sleepMinutes * random.getInteger(10, 16) / 100
   const remMinutes = sleepMinutes * random.getInteger(17, 22) / 100
   const lightRunMinutes = Math.floor((sleepMinutes - deepMinutes - remMinutes) / (2 * SLEEP_CYCLES.length + 1))
@@ -29,7 +30,7 @@ export function generateSleepSegments(sleepMinutes: number, random: Random): Sle
   ])
   const remainingMinutes = sleepMinutes - calculateSum(cycleSegments.map(segment => segment.minutes))
   // A 1-minute run is awake time but too short to be an awakening.
-  const awakeIndexes = new Set(Array.from({ length: random.getInteger(4, 7) }, () => random.getInteger(0, cycleSegments.length - 1)))
+  const awakeIndexes = new Set(Array.from({ length: awakeRunCount }, () => random.getInteger(0, cycleSegments.length - 1)))
   return [
     ...cycleSegments.flatMap((segment, index): SleepSegment[] =>
       awakeIndexes.has(index) ? [segment, { stage: 'awake', minutes: random.getInteger(1, 10) }] : [segment]),

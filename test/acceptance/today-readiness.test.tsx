@@ -73,7 +73,8 @@ describe('missing data', () => {
 
   it('counts the baseline days and gives no call from heart values alone', async () => {
     await renderToday(listDates('2027-01-12', TODAY).flatMap(date => createMorningSamples(date, { sleepMinutes: null })))
-    expect(screen.getAllByText('Building your baseline: 2 of 3 days')).toHaveLength(2)
+    expect(screen.getAllByText('Building your baseline')).toHaveLength(2)
+    expect(screen.getAllByText('2 of 3 days')).toHaveLength(2)
     expect(getHeading('No call yet')).toBeOnTheScreen()
   })
 
@@ -83,10 +84,19 @@ describe('missing data', () => {
     expect(getHeading('Checking this morning’s data')).toBeOnTheScreen()
   })
 
-  it('offers a session when permission is denied', async () => {
+  it('shows the banner and offers a session when permission is denied', async () => {
     await renderToday([], { healthPermission: 'denied' })
-    expect(getHeading(NO_MORNING_DATA)).toBeOnTheScreen()
+    expect(screen.getByText('Health access is off')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Start session' })).toBeEnabled()
+  })
+})
+
+describe('erased data', () => {
+  it('leaves Today for onboarding', async () => {
+    const app = await renderMorning()
+    act(() => app.stores.logbook.getState().reset())
+    await advanceTime(0)
+    expect(app.getPathname()).toMatch(/^\/onboarding/)
   })
 })
 

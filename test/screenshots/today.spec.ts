@@ -12,6 +12,7 @@ const STATES = [
   ['no-morning', 'Open your wearable’s app'],
   ['denied', 'Health access is off'],
   ['first-night', 'Provisional'],
+  ['ten-years', 'Interruptions'],
   ['soberg', 'Your latest session ended on cold'],
   ['totonou', 'This week · Japanese totonou'],
   ['ramp', 'Week 2 of 3'],
@@ -53,6 +54,6 @@ test('today with a session that does not count, on a small phone', async ({ page
   await page.goto('/?scenario=effect')
   await expect(getVisibleText(page, 'so it does not count')).toBeVisible()
   await waitForHistory(page)
-  await getVisibleText(page, 'Interruptions').scrollIntoViewIfNeeded()
-  await captureScreen(page, 'today-uncounted', { isMainScreen: true })
+  await page.setViewportSize({ width: 320, height: FULL_HEIGHT })
+  await page.screenshot({ path: 'screenshots/today-uncounted-narrow.png' })
 })

@@ -39,9 +39,14 @@ function Trend({ metric, delta }: { metric: Metric, delta: number }): ReactNode 
 function Comparison({ metric, input }: { metric: Metric, input: ReadinessInput | null }): ReactNode {
   if (!input)
     return <AppText variant="caption" color="secondary">No data today</AppText>
-  if (input.delta === null)
-    return <AppText variant="caption" color="secondary">{`Building your baseline: ${input.baselineDayCount} of ${BASELINE_DAYS.min} days`}</AppText>
-  return <Trend metric={metric} delta={input.delta} />
+  if (input.delta !== null)
+    return <Trend metric={metric} delta={input.delta} />
+  return (
+    <>
+      <AppText variant="caption" color="secondary">Building your baseline</AppText>
+      <AppText variant="captionStrong" color="secondary">{`${input.baselineDayCount} of ${BASELINE_DAYS.min} days`}</AppText>
+    </>
+  )
 }
 
 export function InputFigure({ metric, input }: { metric: Metric, input: ReadinessInput | null }): ReactNode {

@@ -12,11 +12,10 @@ import { FactList } from '@/components/ui/fact-list'
 import { Sheet } from '@/components/ui/sheet'
 import { BEDTIME_NIGHTS } from '@/domain/sleep/bedtime-drift'
 import { MAX_PART_POINTS, SLEEP_PARTS, SLEEP_TARGETS } from '@/domain/sleep/sleep-score'
-import { formatDuration } from '@/lib/format'
 import { SLEEP_PART_LABELS } from './sleep-part-text'
 
 const EXPLANATIONS: Record<SleepPart, Pick<Fact, 'icon' | 'text'>> = {
-  performance: { icon: Moon, text: `How long you slept. Full points at ${formatDuration(SLEEP_TARGETS.sleepMinutes)}.` },
+  performance: { icon: Moon, text: `How long you slept. Full points at ${SLEEP_TARGETS.sleepMinutes / 60} hours.` },
   efficiency: { icon: BedDouble, text: `The share of the night you spent asleep. Full points at ${SLEEP_TARGETS.efficiencyPercent}%.` },
   restorative: { icon: Sparkles, text: `Deep and REM sleep as a share of your sleep. Full points at ${SLEEP_TARGETS.restorativePercent}%.` },
   bedtime: {

@@ -30,8 +30,9 @@ export function TodayScreen(): ReactNode {
         action={<IconButton icon={Info} label="How the call is made" onPress={() => setIsSheetVisible(true)} />}
         refresh={refresh}
       >
-        <HealthBanner />
         <ReadinessCard readiness={readiness} />
+        {/* Below the card, so that a banner never moves the session button or pushes it off a small screen. */}
+        <HealthBanner />
         <WeekCard week={getCurrentWeekRecord(history, today)} today={today} />
         <SleepCard lastNight={readiness.lastNight} />
       </TabScreen>

@@ -6,6 +6,7 @@ import type { WeeklyGoal } from '@/domain/protocols/weekly-goal'
 import type { Tone } from '@/theme'
 import Info from 'lucide-react-native/icons/info'
 import Snowflake from 'lucide-react-native/icons/snowflake'
+import { useWindowDimensions } from 'react-native'
 import { WeekStatusBadge } from '@/components/protocols/week-status-badge'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
@@ -18,6 +19,9 @@ import { formatWeekProgress } from '@/domain/protocols/week-text'
 import { PROTOCOL_NAMES, RAMP_WEEK_COUNT } from '@/domain/protocols/weekly-goal'
 import { RingLabel } from './ring-label'
 import { WeekdayDots } from './weekday-dots'
+
+/** From this window width the progress text fits one line at body size. */
+const WIDE_WINDOW_WIDTH = 390
 
 function formatWeekTitle(goal: WeeklyGoal): string {
   const name = PROTOCOL_NAMES[goal.protocolKey]
@@ -49,6 +53,7 @@ function Note({ icon, tone, text }: { icon: IconComponent, tone: Tone, text: str
 }
 
 export function WeekCard({ week, today }: { week: WeekRecord, today: DateKey }): ReactNode {
+  const { width } = useWindowDimensions()
   const uncountedText = describeUncountedSessions(week)
   return (
     <Card>
@@ -56,7 +61,7 @@ export function WeekCard({ week, today }: { week: WeekRecord, today: DateKey }):
         <Column aria-hidden><WeekRing week={week} /></Column>
         <Column fill>
           <AppText role="heading" variant="small" color="secondary">{formatWeekTitle(week.goal)}</AppText>
-          <AppText variant="bodyStrong">{formatWeekProgress(week)}</AppText>
+          <AppText variant={width < WIDE_WINDOW_WIDTH ? 'smallStrong' : 'bodyStrong'}>{formatWeekProgress(week)}</AppText>
         </Column>
       </Row>
       <WeekdayDots week={week} today={today} />

@@ -34,6 +34,12 @@ describe('createExportFile', () => {
     expect(createExportFile(createLocalData(userData), Date.parse('2027-01-10T23:30')).name).toBe('afterheat-2027-01-10.json')
   })
 
+  it('lists health dates in order', () => {
+    const [sourceDays] = Object.values(userData.healthDays)
+    const unordered = createExportText(createUserData({ healthDays: { '2026-11-05': sourceDays, '2026-11-04': sourceDays } }))
+    expect(Object.keys(JSON.parse(unordered).healthDays)).toEqual(['2026-11-04', '2026-11-05'])
+  })
+
   it('holds the documented fields and no sync state', () => {
     expect(Object.keys(JSON.parse(text))).toEqual(['format', 'version', 'exportedAt', 'theme', 'profile', 'enrollments', 'sessions', 'healthDays'])
   })
@@ -53,6 +59,8 @@ describe('parseExport', () => {
     ['escaped characters', text.replace(/[\u0080-\uFFFF]/g, character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`)],
     ['instants without milliseconds', text.replaceAll('.000Z', 'Z')],
     ['an instant with an offset', text.replace(EXPORTED_AT, '2027-01-10T14:00:00.0000000+02:00')],
+    ['a space in an instant', text.replace(EXPORTED_AT, '2027-01-10 12:00:00.000Z')],
+    ['an offset without a colon', text.replace(EXPORTED_AT, '2027-01-10T07:00:00-0500')],
   ])('reads a file with %s the same', (_description, variant) => {
     expect(parseExport(variant)).toEqual(expectedResult)
   })
@@ -69,6 +77,8 @@ describe('parseExport', () => {
     ['JSON of another app', '{"version":1,"sessions":[]}', 'not_an_export'],
     ['JSON null', 'null', 'not_an_export'],
     ['half an export', text.slice(0, text.length / 2), 'truncated'],
+    ['an export below a comment', `// backup\n${text}`, 'truncated'],
+    ['JSON without a format or a version', '{}', 'not_an_export'],
     ['UTF-16', Buffer.from(`\uFEFF${text}`, 'utf16le').toString('utf8'), 'wrong_encoding'],
     ['Windows-1252', Buffer.from(text.replace('ととのう', '').replace('🔥', ''), 'latin1').toString('utf8'), 'wrong_encoding'],
     ['more than 20 MB', text.padEnd(MAX_IMPORT_BYTES + 1), 'too_large'],
@@ -88,6 +98,7 @@ describe('parseExport', () => {
   it.each([
     ['sessions[1].hotMinutes', document => document.sessions[1].hotMinutes = 600],
     ['sessions[0].startedAt', document => document.sessions[0].startedAt = '03/11/2026 18:00'],
+    ['version', document => document.version = '1'],
     ['enrollments', document => document.enrollments = []],
     ['profile', document => delete document.profile],
     ['healthDays["2026-11-04"][0].sdnnMs', document => document.healthDays['2026-11-04'][0].sdnnMs = -1],

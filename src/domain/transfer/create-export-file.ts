@@ -12,7 +12,7 @@ export function createExportFile({ logbook, healthDays, theme }: LocalData, nowM
     profile: logbook.profile,
     enrollments: sortEnrollments(logbook.enrollments),
     sessions: logbook.sessions,
-    healthDays,
+    healthDays: Object.fromEntries(Object.keys(healthDays).sort().map(date => [date, healthDays[date]])),
   }
   // parseExport reads an unescaped replacement character as a decoding failure.
   const text = JSON.stringify(document, null, 2).replaceAll('\uFFFD', '\\uFFFD')

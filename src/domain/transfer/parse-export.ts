@@ -1,7 +1,7 @@
 import type { ExportContent } from './export-format'
 import { z } from 'zod'
 import { listRowIds } from '@/domain/logbook/put-rows'
-import { EXPORT_VERSION, exportContentSchema, exportHeaderSchema, MAX_IMPORT_BYTES } from './export-format'
+import { EXPORT_FORMAT, EXPORT_VERSION, exportContentSchema, exportHeaderSchema, MAX_IMPORT_BYTES } from './export-format'
 
 export type ExportProblem
   = | { cause: 'too_large' | 'empty' | 'not_an_export' | 'wrong_encoding' | 'truncated' }
@@ -11,14 +11,15 @@ export type ExportProblem
 
 export type ParsedExport = { ok: true, content: ExportContent } | { ok: false, problem: ExportProblem }
 
-const CANONICAL_INSTANT_PATTERN = /\.\d{3}Z$/
+const CANONICAL_INSTANT_PATTERN = /T[\d:]{8}\.\d{3}Z$/
 const anyInstantSchema = z.iso.datetime({ offset: true })
 
 /** Tools such as PowerShell rewrite instants with another precision or offset when they reformat JSON. */
 function normalizeInstant(key: string, value: unknown): unknown {
   if (typeof value !== 'string' || !key.endsWith('At') || CANONICAL_INSTANT_PATTERN.test(value))
     return value
-  return anyInstantSchema.safeParse(value).success ? new Date(value).toISOString() : value
+  const isoText = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+  return anyInstantSchema.safeParse(isoText).success ? new Date(isoText).toISOString() : value
 }
 
 /** Returns undefined when `text` is not JSON. */
@@ -59,7 +60,7 @@ function classifyInvalidJson(text: string): ExportProblem {
   // UTF-16 that was decoded as UTF-8 has a NUL beside each ASCII character.
   if (text.slice(0, 4).includes('{\0'))
     return { cause: 'wrong_encoding' }
-  return { cause: text.startsWith('{') ? 'truncated' : 'not_an_export' }
+  return { cause: text.startsWith('{') || text.includes(`"${EXPORT_FORMAT}"`) ? 'truncated' : 'not_an_export' }
 }
 
 /** Reads the text of an export file. Never throws. */
@@ -71,9 +72,9 @@ export function parseExport(fileText: string): ParsedExport {
   const document = parseJson(text)
   if (document === undefined)
     return fail(classifyInvalidJson(text))
-  const header = exportHeaderSchema.safeParse(document).data
-  if (!header)
-    return fail({ cause: 'not_an_export' })
+  const { data: header, error } = exportHeaderSchema.safeParse(document)
+  if (error)
+    return fail(error.issues[0]!.path[0] === 'version' ? { cause: 'invalid_value', path: 'version' } : { cause: 'not_an_export' })
   if (header.version > EXPORT_VERSION)
     return fail({ cause: 'newer_version', version: header.version })
   if (text.includes('\uFFFD'))

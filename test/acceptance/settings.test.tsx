@@ -217,4 +217,10 @@ describe('about', () => {
     await renderApp({ url: '/privacy' })
     expect(screen.getByText(/Your health data stays on your phone/)).toBeOnTheScreen()
   })
+
+  it('leads into the app from a privacy screen that another app opened', async () => {
+    const app = await renderApp({ logbook: createLogbook(), url: '/privacy' })
+    await press('Close')
+    expect(app.getPathname()).toBe('/today')
+  })
 })

@@ -11,6 +11,7 @@ import { toDateKey, toLocalMidnight } from '@/domain/dates'
 import { formatCount } from '@/domain/plural'
 import { useServices } from '@/hooks/use-app-context'
 import { formatFullDate, formatWeekday } from '@/lib/format'
+import { spacing } from '@/theme'
 
 interface StartDateFieldsProps {
   value: DateKey
@@ -44,7 +45,7 @@ export function StartDateFields({ value, currentStartDate, onChange }: StartDate
             aria-label={`${formatCount(monthCount, 'month')} earlier`}
             variant="secondary"
             isCompact
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, paddingHorizontal: spacing.sm }}
             onPress={() => selectDate(subMonths(currentStart, monthCount))}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { ImportPreview } from '@/domain/transfer/plan-import'
-import Flame from 'lucide-react-native/icons/flame'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
+import ListPlus from 'lucide-react-native/icons/list-plus'
 import Pencil from 'lucide-react-native/icons/pencil'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { PROTOCOL_CARDS } from '@/components/protocols/protocol-cards'
@@ -21,7 +21,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNod
   const { icon, tone } = PROTOCOL_CARDS[protocolKey]
   return (
     <ListSection title="What will change" footer={formatDeletedSessions(preview)}>
-      {addedSessionCount > 0 && <ListRow icon={Flame} tone="hot" title={`${formatCount(addedSessionCount, 'session')} added`} />}
+      {addedSessionCount > 0 && <ListRow icon={ListPlus} tone="hot" title={`${formatCount(addedSessionCount, 'session')} added`} />}
       {updatedSessionCount > 0 && <ListRow icon={Pencil} tone="hot" title={`${formatCount(updatedSessionCount, 'session')} updated`} subtitle="The file has newer edits" />}
       {healthDayCount > 0 && <ListRow icon={HeartPulse} tone="sleep" title={`${formatCount(healthDayCount, 'day')} of health values`} subtitle="HRV, resting heart rate and sleep" />}
       {changedEnrollmentCount > 0 && (

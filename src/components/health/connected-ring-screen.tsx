@@ -5,13 +5,13 @@ import { useState } from 'react'
 import { Button } from '@/components/ui/button'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
 import { Screen } from '@/components/ui/screen'
+import { StatusCard } from '@/components/ui/status-card'
 import { useHealth } from '@/hooks/use-health'
 import { getHealthCondition } from '@/lib/health-condition'
 import { showToast } from '@/lib/toast'
 import { trySave } from '@/lib/try-save'
 import { LatestValuesSection } from './latest-values-section'
 import { ReadProgress } from './read-progress'
-import { StatusCard } from './status-card'
 
 function RingStatusCard({ ringName, status }: { ringName: string, status: ReadStatus }): ReactNode {
   const refresh = useHealth(state => state.refresh)

@@ -21,18 +21,18 @@ export interface HealthNotice {
   actionKeys: HealthActionKey[]
 }
 
-const NEED_TEXT = 'Readiness and results need your HRV, resting heart rate and sleep.'
+const NEED_TEXT = 'Readiness and results need your heart and sleep data.'
 
 function getUnavailableNotice({ name, openStoreListing }: HealthSource): HealthNotice {
   const style = { tone: 'warning', summary: 'Not available' } as const
   return openStoreListing
     ? { ...style, icon: Download, title: `${name} isn’t installed`, message: `${NEED_TEXT} Install ${name}, which needs Android 9 or later, and link your wearable’s app to it.`, actionKeys: ['install'] }
-    : { ...style, icon: HeartOff, title: `${name} isn’t available here`, message: `${NEED_TEXT} The timer and log work without them.`, actionKeys: [] }
+    : { ...style, icon: HeartOff, title: `${name} isn’t available here`, message: `${NEED_TEXT} The timer and log work without it.`, actionKeys: [] }
 }
 
 function getEmptyNotice({ name, hiddenDenialPath }: HealthSource): HealthNotice {
   const cause = hiddenDenialPath
-    ? `Either access is off or your wearable hasn’t synced in two weeks. Check access in ${hiddenDenialPath}.`
+    ? `Either access is off or your wearable hasn’t synced lately. See ${hiddenDenialPath}.`
     : `Nothing has arrived in two weeks. Turn on sharing with ${name} in your wearable’s app.`
   return { icon: HeartOff, tone: 'warning', summary: 'No recent data', title: 'No recent health data', message: `${NEED_TEXT} ${cause}`, actionKeys: ['open_settings', 'check_again'] }
 }
@@ -53,7 +53,7 @@ const NOTICE_BUILDERS: Record<HealthCondition, (source: HealthSource) => HealthN
     tone: 'hot',
     summary: 'Not connected',
     title: `Connect ${name}`,
-    message: `${NEED_TEXT} They stay on this phone.`,
+    message: `${NEED_TEXT} It stays on this phone.`,
     actionKeys: ['allow'],
   }),
   denied: () => ({
@@ -61,7 +61,7 @@ const NOTICE_BUILDERS: Record<HealthCondition, (source: HealthSource) => HealthN
     tone: 'warning',
     summary: 'Off',
     title: 'Health access is off',
-    message: `${NEED_TEXT} The timer and log work without them.`,
+    message: `${NEED_TEXT} The timer and log work without it.`,
     actionKeys: ['open_settings'],
   }),
   importing: () => ({

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react'
-import type { RowLabelProps } from '@/components/ui/list'
 import type { DateKey } from '@/domain/dates'
 import type { HealthOrigin } from '@/domain/health/health-days'
 import type { Metric } from '@/domain/health/series'
-import Activity from 'lucide-react-native/icons/activity'
-import Heart from 'lucide-react-native/icons/heart'
-import Moon from 'lucide-react-native/icons/moon'
+import { METRIC_STYLES } from '@/components/results/metric-styles'
 import { AppText } from '@/components/ui/app-text'
 import { ListRow, ListSection } from '@/components/ui/list'
 import { addDays } from '@/domain/dates'
@@ -15,10 +12,10 @@ import { useHealth } from '@/hooks/use-health'
 import { useToday } from '@/hooks/use-today'
 import { formatDuration, formatFullDate } from '@/lib/format'
 
-const METRIC_ROWS: Record<Metric, { label: RowLabelProps, formatValue: (value: number) => string }> = {
-  hrv: { label: { icon: Activity, tone: 'hot', title: 'HRV' }, formatValue: value => `${Math.round(value)} ms` },
-  rhr: { label: { icon: Heart, tone: 'hot', title: 'Resting heart rate' }, formatValue: value => `${Math.round(value)} bpm` },
-  sleep: { label: { icon: Moon, tone: 'sleep', title: 'Sleep' }, formatValue: formatDuration },
+const METRIC_ROWS: Record<Metric, { title: string, formatValue: (value: number) => string }> = {
+  hrv: { title: 'HRV', formatValue: value => `${Math.round(value)} ms` },
+  rhr: { title: 'Resting heart rate', formatValue: value => `${Math.round(value)} bpm` },
+  sleep: { title: 'Sleep', formatValue: formatDuration },
 }
 
 function formatDeliveryDate(date: DateKey, today: DateKey): string {
@@ -34,14 +31,16 @@ export function LatestValuesSection({ origin }: { origin: HealthOrigin }): React
   return (
     <ListSection title="Last received">
       {listLatestValues(days, origin).map(({ metric, latest }) => {
-        const { label, formatValue } = METRIC_ROWS[metric]
+        const { title, formatValue } = METRIC_ROWS[metric]
+        const { icon, tone } = METRIC_STYLES[metric]
         return (
           <ListRow
             key={metric}
-            {...label}
-            tone={latest ? label.tone : 'secondary'}
+            title={title}
+            icon={icon}
+            tone={latest ? tone : 'secondary'}
             subtitle={latest ? `${formatDeliveryDate(latest.date, today)} · ${getSeriesName(latest.series)}` : 'Nothing yet'}
-            accessory={latest && <AppText variant="bodyStrong" isTabular>{formatValue(latest.value)}</AppText>}
+            accessory={latest && <AppText variant="bodyStrong" align="right" isTabular style={{ maxWidth: '40%' }}>{formatValue(latest.value)}</AppText>}
           />
         )
       })}

@@ -11,11 +11,11 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { FactList } from '@/components/ui/fact-list'
 import { Screen } from '@/components/ui/screen'
+import { StatusCard } from '@/components/ui/status-card'
 import { useServices } from '@/hooks/use-app-context'
 import { useHealth } from '@/hooks/use-health'
 import { showToast } from '@/lib/toast'
 import { ConnectedRingScreen } from './connected-ring-screen'
-import { StatusCard } from './status-card'
 
 /** For a build without a ring source: rings are read through the health store. */
 function IndirectRingScreen(): ReactNode {

@@ -32,7 +32,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/test/{api,build,contracts,dev,domain,lib,server,stores,theme}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{api,build,bundle,contracts,dev,domain,lib,server,stores,theme}/**/*.test.ts'],
       transformIgnorePatterns: ['/node_modules/(?!cookie/|expo/virtual/)'],
       moduleNameMapper,
       modulePathIgnorePatterns,

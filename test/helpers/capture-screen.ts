@@ -12,6 +12,19 @@ async function saveScreenshot(page: Page, fileName: string, viewport: { width: n
   await page.screenshot({ path: `screenshots/${fileName}.png`, style: '.__expo_fast_refresh { display: none !important }' })
 }
 
+/** A browser has no text size setting. This scales each text as AppText does at 200%, by its font size. */
+async function saveLargeTextScreenshot(page: Page, fileName: string) {
+  const css = await page.evaluate(() => [...document.querySelectorAll('[dir="auto"]')].map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element)
+    const scale = { '20px': 1.6, '24px': 1.5, '32px': 1.4 }[fontSize] ?? (Number.parseFloat(fontSize) > 32 ? 1 : 2)
+    element.setAttribute('data-text-index', String(index))
+    return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`
+  }).join('\n'))
+  const styleTag = await page.addStyleTag({ content: `${css}\n[role="tab"] [data-text-index] { font-size: 11px !important; line-height: 16px !important }` })
+  await saveScreenshot(page, fileName, { ...PHONE, height: 2 * PHONE.height })
+  await styleTag.evaluate(element => element.remove())
+}
+
 export async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze()
   return violations
@@ -21,13 +34,15 @@ export async function listSeriousViolations(page: Page) {
 
 /**
  * Saves the current state to screenshots/, light and dark, and fails the test on a serious axe finding.
- * `isMainScreen` adds a 320×568 picture; `fullHeight` adds one that tall, for content that scrolls.
+ * `isMainScreen` adds a 320×568 picture and one with large text; `fullHeight` adds one that tall, for content that scrolls.
  */
 export async function captureScreen(page: Page, name: string, { isMainScreen = false, fullHeight = 0 } = {}) {
   await page.emulateMedia({ colorScheme: 'dark' })
   await saveScreenshot(page, `${name}-dark`, PHONE)
-  if (isMainScreen)
+  if (isMainScreen) {
+    await saveLargeTextScreenshot(page, `${name}-large-text`)
     await saveScreenshot(page, `${name}-small`, SMALL_PHONE)
+  }
   await page.emulateMedia({ colorScheme: 'light' })
   if (fullHeight > 0)
     await saveScreenshot(page, `${name}-full`, { ...PHONE, height: fullHeight })

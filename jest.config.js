@@ -27,7 +27,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a run compiles every route.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -3,7 +3,6 @@ import type { Services } from '@/services/services'
 import { randomUUID } from 'expo-crypto'
 import { createMMKV } from 'react-native-mmkv'
 import { createBackupApi } from '@/api/create-backup-api'
-import { createAlarmPlayer } from '@/services/alarm-player/create-alarm-player'
 import { createLogbookStore } from '@/stores/logbook-store'
 import { delayReads } from './fakes/delay-reads'
 import { createDevTokenStorage } from './fakes/dev-token-storage'
@@ -33,7 +32,6 @@ export function createDevServices({ options, hostname, services }: DevPlatform):
     tokenStorage: createDevTokenStorage(systemStorage),
     healthSource: delayReads(applyHealthMode(scenario.createHealthSource(nowMs, systemStorage), options.health)),
     ringSource: delayReads(scenario.createRingSource(nowMs, systemStorage)),
-    alarmPlayer: createAlarmPlayer(),
     billing: createSandboxBilling({ storage: systemStorage, mode: options.billing, isSubscribed: scenario.isSubscribed }),
     api: createBackupApi(options.apiUrl ?? `http://${hostname}:${DEV_SERVER_PORT}`),
     createId: randomUUID,

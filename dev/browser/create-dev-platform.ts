@@ -2,6 +2,7 @@ import type { DevOptions } from '../dev-options'
 import type { DevPlatform } from '../dev-platform'
 import type { ThemePreference } from '@/domain/preferences'
 import { devOptionsSchema } from '../dev-options'
+import { createBrowserAlarmPlayer } from '../fakes/browser-alarm-player'
 import { createBrowserFileExchange } from '../fakes/browser-file-exchange'
 import { createDevNotifier } from '../fakes/dev-notifier'
 import { BrowserDateTimeInput } from './browser-date-time-input'
@@ -32,6 +33,7 @@ export function createDevPlatform(): DevPlatform {
     hostname: location.hostname,
     services: {
       notifier: createDevNotifier({ permission: options.notifications }),
+      alarmPlayer: createBrowserAlarmPlayer(),
       fileExchange: createBrowserFileExchange(),
       setNativeTheme: setDocumentTheme,
       TabNavigator: BrowserTabNavigator,

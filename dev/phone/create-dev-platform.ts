@@ -6,6 +6,7 @@ import { registerDevMenuItems } from 'expo-dev-client'
 import { createMMKV } from 'react-native-mmkv'
 import { NativeTabNavigator } from '@/components/shell/native-tab-navigator'
 import { NativeDateTimeInput } from '@/components/ui/native-date-time-input'
+import { createAlarmPlayer } from '@/services/alarm-player/create-alarm-player'
 import { setNativeTheme } from '@/services/appearance/set-native-theme'
 import { createFileExchange } from '@/services/file-exchange/create-file-exchange'
 import { createNotifier } from '@/services/notifier/create-notifier'
@@ -32,6 +33,6 @@ export function createDevPlatform(): DevPlatform {
   return {
     options,
     hostname: new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname,
-    services: { notifier: createNotifier(), fileExchange: createFileExchange(), setNativeTheme, TabNavigator: NativeTabNavigator, DateTimeInput: NativeDateTimeInput },
+    services: { notifier: createNotifier(), alarmPlayer: createAlarmPlayer(), fileExchange: createFileExchange(), setNativeTheme, TabNavigator: NativeTabNavigator, DateTimeInput: NativeDateTimeInput },
   }
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { router } from 'expo-router'
 import Cloud from 'lucide-react-native/icons/cloud'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { LoadingView, StateView } from '@/components/ui/state-view'
@@ -38,15 +38,20 @@ export function RestoreStep(): ReactNode {
   const syncNow = useAccount(state => state.syncNow)
   const isRestored = useLogbook(state => state.logbook.account?.userId === userId)
   const isOnboarded = useIsOnboarded()
+  const [isOpenedFromOnboarding] = useState(!isOnboarded)
 
   useEffect(() => void syncNow(), [syncNow])
 
   useEffect(() => {
-    if (isRestored && isOnboarded) {
+    if (!isRestored || !isOnboarded)
+      return
+    // The restore removes onboarding from the stack, which leaves nothing to go back to.
+    if (isOpenedFromOnboarding)
+      router.replace('/')
+    else
       navigateBack()
-      showToast({ message: 'You’re signed in. Backup is on.' })
-    }
-  }, [isRestored, isOnboarded])
+    showToast({ message: 'You’re signed in. Backup is on.' })
+  }, [isRestored, isOnboarded, isOpenedFromOnboarding])
 
   if (isRestored && !isOnboarded)
     return <NoBackupScreen />

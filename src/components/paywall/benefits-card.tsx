@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/layout'
 const BENEFITS = [
   { icon: Scale, text: 'HRV, resting heart rate and sleep in target weeks beside off weeks' },
   { icon: ChartLine, text: 'Your eight-week trend' },
-  { icon: Users, text: 'Where you sit for your age and sex' },
+  { icon: Users, text: 'How you compare for your age' },
 ]
 
 export function BenefitsCard(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import type { Plan } from '@/domain/billing/plans'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
-import { Badge } from '@/components/ui/badge'
 import { Card } from '@/components/ui/card'
-import { Column, Row } from '@/components/ui/layout'
+import { Row } from '@/components/ui/layout'
 import { RadioMark } from '@/components/ui/radio'
 import { Touchable } from '@/components/ui/touchable'
 import { getYearlySavingPercent } from '@/domain/billing/plans'
@@ -18,28 +18,45 @@ interface PlanPickerProps {
   onChange: (plan: Plan) => void
 }
 
+/** At a large text size two options no longer fit a row, and wrap. */
+const MIN_OPTION_WIDTH = 136
+
+const styles = StyleSheet.create({
+  option: { flex: 1 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
+})
+
 export function PlanPicker({ plans, selectedPlan, disabled, onChange }: PlanPickerProps): ReactNode {
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
   const savingPercent = getYearlySavingPercent(plans)
   return (
-    <Column role="radiogroup" aria-label="Plan" gap="sm">
+    <Row role="radiogroup" aria-label="Plan" gap="sm" align="stretch" wrap>
       {plans.map((plan) => {
         const isSelected = plan.productId === selectedPlan.productId
         return (
-          <Touchable key={plan.productId} role="radio" aria-checked={isSelected} disabled={disabled} onPress={() => onChange(plan)}>
-            <Card style={[{ paddingVertical: spacing.md }, isSelected && { borderColor: colors.text }]}>
-              <Row gap="md">
+          <Touchable
+            key={plan.productId}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={disabled}
+            style={[styles.option, { minWidth: MIN_OPTION_WIDTH * fontScale }]}
+            onPress={() => onChange(plan)}
+          >
+            <Card style={[styles.card, isSelected && { borderColor: colors.text }]}>
+              <Row gap="sm" justify="space-between">
+                <AppText variant="smallStrong">{PLAN_NAMES[plan.period]}</AppText>
                 <RadioMark isSelected={isSelected} />
-                <Column fill>
-                  <AppText variant="bodyStrong">{PLAN_NAMES[plan.period]}</AppText>
-                  <AppText variant="small" color="secondary">{`${plan.displayPrice} a ${plan.period}`}</AppText>
-                </Column>
-                {plan.period === 'year' && savingPercent !== null && <Badge label={`Save ${savingPercent}%`} tone="success" />}
               </Row>
+              <AppText variant="heading">{plan.displayPrice}</AppText>
+              <AppText variant="caption" color="secondary">
+                {`a ${plan.period}`}
+                {plan.period === 'year' && savingPercent !== null && <AppText variant="captionStrong" color="success">{` · Save ${savingPercent}%`}</AppText>}
+              </AppText>
             </Card>
           </Touchable>
         )
       })}
-    </Column>
+    </Row>
   )
 }

@@ -12,6 +12,8 @@ function hasEqualFields<Row extends object>(row: Row, other: Row | null | undefi
 /** Omits the rows that would change nothing, so that the echo of an upload invalidates no derived data. */
 function omitUnchangedRows(logbook: Logbook, rows: RowSet): RowSet {
   function filterChanged<Row extends { id: string, deleted: boolean }>(incoming: Row[], liveRows: Row[]): Row[] {
+    if (incoming.length === 0)
+      return incoming
     const liveRowsById = new Map(liveRows.map(row => [row.id, row]))
     return incoming.filter(row => row.deleted ? liveRowsById.has(row.id) : !hasEqualFields(row, liveRowsById.get(row.id)))
   }

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
-import { clickButton, getVisibleText, openApp, test } from '../helpers/browser'
+import { clickButton, clickTab, getVisibleText, openApp } from '../helpers/browser'
+import { signIn, test } from '../helpers/browser-backend'
 import { chooseFile, exportData } from '../helpers/browser-files'
 import { captureScreen } from '../helpers/capture-screen'
 
@@ -47,6 +48,7 @@ test('delete all data, then import', async ({ page }) => {
   await clickButton(page, 'Delete everything')
 
   await clickButton(page, 'Restore from an export file')
+  await expect(page.getByText('Your data is deleted.')).toHaveCount(0)
   await expect(getVisibleText(page, 'You see it first')).toBeVisible()
   await captureScreen(page, 'import', { isMainScreen: true })
   await chooseFile(page, 'Choose file', { ...file, text: file.text.slice(0, 500) })
@@ -57,11 +59,28 @@ test('delete all data, then import', async ({ page }) => {
   await captureScreen(page, 'import-preview', { isMainScreen: true })
   await clickButton(page, 'Import')
 
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await expect(page.getByText('Your data is imported.')).toHaveCount(0)
+  await clickTab(page, 'Settings')
   await clickButton(page, /^Import data/)
   await chooseFile(page, 'Choose file', file)
   await expect(getVisibleText(page, 'Nothing new to import')).toBeVisible()
   await captureScreen(page, 'import-nothing-new')
+})
+
+test('delete all data while signed in', async ({ page, backend }) => {
+  await openApp(page, { scenario: 'effect', path: '/settings', apiUrl: backend.url })
+  await clickButton(page, /^Sign in to back up/)
+  await signIn(page, backend)
+  await clickButton(page, 'Delete all data')
+  await expect(getVisibleText(page, 'Sign in again to get your sessions back.')).toBeVisible()
+  await page.clock.fastForward('00:10')
+  await captureScreen(page, 'settings-delete-signed-in')
+  await page.route(`${backend.url}/**`, route => route.abort())
+  await page.getByRole('radio', { name: /^Delete my backup/ }).click()
+  await clickButton(page, 'Delete all data')
+  await clickButton(page, 'Delete everything')
+  await expect(getVisibleText(page, 'Nothing on this phone was deleted')).toBeVisible()
+  await captureScreen(page, 'settings-delete-offline', { isMainScreen: true })
 })
 
 for (const [name, expectedText] of [['privacy', 'No tracking'], ['terms', 'No warranty'], ['safety', 'Ask a doctor first']]) {

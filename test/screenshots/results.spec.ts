@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test'
+import { clickButton, getVisibleText, openApp, test } from '../helpers/browser'
+import { captureScreen } from '../helpers/capture-screen'
+
+const HRV_HEADLINE = /Your HRV runs higher/
+
+test('list and report with an effect', async ({ page }) => {
+  await openApp(page, { scenario: 'effect', path: '/results' })
+  await expect(getVisibleText(page, HRV_HEADLINE)).toBeVisible()
+  await expect(page.getByRole('progressbar')).toHaveCount(0)
+  await captureScreen(page, 'results', { isMainScreen: true, fullHeight: 1500 })
+  await clickButton(page, /^Jan 4 – 10/)
+  await captureScreen(page, 'report', { isMainScreen: true, fullHeight: 2300 })
+  await page.getByTestId('hrv-trend-plot').click()
+  await expect(getVisibleText(page, /^Week of/)).toBeVisible()
+  await captureScreen(page, 'report-readout', { isMainScreen: true })
+  await clickButton(page, 'HRV: Signal probable')
+  await captureScreen(page, 'report-label')
+  await clickButton(page, 'Close')
+  await clickButton(page, /^HRV: .*percentile/)
+  await captureScreen(page, 'report-peers', { isMainScreen: true })
+})
+
+test('list and report with thin data', async ({ page }) => {
+  await openApp(page, { scenario: 'thin', path: '/results' })
+  await expect(getVisibleText(page, 'Too early to tell.')).toBeVisible()
+  await captureScreen(page, 'results-thin', { fullHeight: 1300 })
+  await clickButton(page, 'Open full report')
+  await expect(getVisibleText(page, 'Not enough weeks yet.')).toBeVisible()
+  await captureScreen(page, 'report-thin', { isMainScreen: true, fullHeight: 2100 })
+})
+
+for (const { name, scenario, path, text } of [
+  { name: 'report-no-hrv', scenario: 'no-hrv', path: '/report/so-far', text: /hasn’t written HRV/ },
+  { name: 'report-never-missed', scenario: 'ramp', path: '/report/so-far', text: /hit your target every week/ },
+  { name: 'report-missing', scenario: 'thin', path: '/report/2020-01-06', text: 'No report for that week' },
+  { name: 'results-ten-years', scenario: 'ten-years', path: '/results', text: HRV_HEADLINE },
+] as const) {
+  test(name, async ({ page }) => {
+    await openApp(page, { scenario, path })
+    await expect(getVisibleText(page, text)).toBeVisible()
+    await captureScreen(page, name)
+  })
+}
+
+test('list without health data', async ({ page }) => {
+  await openApp(page, { scenario: 'denied', path: '/results' })
+  await clickButton(page, /^Subscribe/)
+  await expect(getVisibleText(page, 'No health data to compare yet.')).toBeVisible()
+  await captureScreen(page, 'results-no-health-data')
+})
+
+test('evidence', async ({ page }) => {
+  await openApp(page, { scenario: 'denied', path: '/evidence' })
+  await expect(getVisibleText(page, 'Laukkanen 2015')).toBeVisible()
+  await captureScreen(page, 'evidence', { isMainScreen: true, fullHeight: 3200 })
+})

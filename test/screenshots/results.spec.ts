@@ -32,7 +32,7 @@ test('list and report with thin data', async ({ page }) => {
 
 for (const { name, scenario, path, text } of [
   { name: 'report-no-hrv', scenario: 'no-hrv', path: '/report/so-far', text: /hasn’t written HRV/ },
-  { name: 'report-never-missed', scenario: 'ramp', path: '/report/so-far', text: /hit your target every week/ },
+  { name: 'report-never-missed', scenario: 'ramp', path: '/report/so-far', text: 'Every week so far is on target.' },
   { name: 'report-missing', scenario: 'thin', path: '/report/2020-01-06', text: 'No report for that week' },
   { name: 'results-ten-years', scenario: 'ten-years', path: '/results', text: HRV_HEADLINE },
 ] as const) {
@@ -46,7 +46,7 @@ for (const { name, scenario, path, text } of [
 test('list without health data', async ({ page }) => {
   await openApp(page, { scenario: 'denied', path: '/results' })
   await clickButton(page, /^Subscribe/)
-  await expect(getVisibleText(page, 'No health data to compare yet.')).toBeVisible()
+  await expect(getVisibleText(page, 'No health data yet.')).toBeVisible()
   await captureScreen(page, 'results-no-health-data')
 })
 

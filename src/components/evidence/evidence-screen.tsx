@@ -26,15 +26,15 @@ export function EvidenceScreen(): ReactNode {
   return (
     <Screen title="Studies and method">
       <Column gap="sm">
-        <AppText role="heading" variant="title">The research is promising, not settled.</AppText>
+        <AppText role="heading" variant="title">What the studies show, and what they don’t.</AppText>
         <AppText variant="small" color="secondary">
-          The studies behind the protocols are observational or small, and later trials are more guarded. These summaries come from abstracts and secondary copies, not the full papers.
+          The studies behind the protocols are observational, and later trials are more guarded. These summaries come from abstracts and secondary copies, not the full papers.
         </AppText>
       </Column>
       <Section title="Behind the protocols">
         {PROTOCOL_STUDIES.map(study => <StudyCard key={study.doi} study={study} />)}
       </Section>
-      <Section title="Later trials">
+      <Section title="Randomized trials">
         {TRIALS.map(study => <StudyCard key={study.doi} study={study} />)}
       </Section>
       <Section title="How your report works">

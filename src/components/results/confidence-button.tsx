@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable'
 import { METRIC_NAMES } from '@/domain/comparison/metric-text'
 import { spacing } from '@/theme'
 import { ConfidenceSheet } from './confidence-sheet'
-import { CONFIDENCE_BADGES } from './metric-styles'
+import { getConfidenceBadge } from './metric-styles'
 
 const styles = StyleSheet.create({
   // The negative margin keeps the 44-point target from making the title row taller.
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 /** The confidence label, which opens its explanation. */
 export function ConfidenceButton({ comparison }: { comparison: MetricComparison }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const badge = CONFIDENCE_BADGES[comparison.label]
+  const badge = getConfidenceBadge(comparison)
   return (
     <>
       <Touchable aria-label={`${METRIC_NAMES[comparison.metric].title}: ${badge.label}`} accessibilityHint="Explains this label" onPress={() => setIsSheetOpen(true)} style={styles.button}>

@@ -12,7 +12,7 @@ import { FactList } from '@/components/ui/fact-list'
 import { Sheet } from '@/components/ui/sheet'
 import { MIN_DAY_COUNT } from '@/domain/comparison/confidence'
 import { formatCount } from '@/domain/plural'
-import { CONFIDENCE_BADGES, METRIC_STYLES } from './metric-styles'
+import { getConfidenceBadge, METRIC_STYLES } from './metric-styles'
 
 interface ConfidenceSheetProps {
   comparison: MetricComparison
@@ -65,7 +65,7 @@ export function ConfidenceSheet({ comparison: { metric, label, weekCheck, target
     { ...METRIC_STYLES[metric], ...METRIC_EXPLANATIONS[metric] },
   ]
   return (
-    <Sheet {...sheet} title={CONFIDENCE_BADGES[label].label}>
+    <Sheet {...sheet} title={getConfidenceBadge({ label, weekCheck }).label}>
       <AppText>{LABEL_EXPLANATIONS[label]}</AppText>
       <FactList facts={facts} />
     </Sheet>

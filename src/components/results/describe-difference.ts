@@ -1,12 +1,12 @@
 import type { WeekCheck } from '@/domain/comparison/confidence'
 import type { MetricComparison } from '@/domain/comparison/metric-comparison'
 import { isBetter } from '@/domain/comparison/metric-comparison'
-import { formatEffect } from './format-metric'
+import { formatDifference } from './format-metric'
 
-export type DifferenceData = Pick<MetricComparison, 'metric' | 'effect' | 'weekCheck'>
+export type DifferenceData = Pick<MetricComparison, 'metric' | 'targetMean' | 'offMean' | 'effect' | 'weekCheck'>
 
 export interface DifferenceText {
-  /** Null when the difference rounds to zero. */
+  /** Null when both means are displayed alike. */
   size: string | null
   verdict: string
   check: string
@@ -20,10 +20,10 @@ const WEEK_CHECK_TEXTS: Record<WeekCheck, string> = {
   not_interleaved: 'This could be a change over time.',
 }
 
-export function describeDifference({ metric, effect, weekCheck }: DifferenceData): DifferenceText {
+export function describeDifference({ metric, targetMean, offMean, effect, weekCheck }: DifferenceData): DifferenceText {
   const check = weekCheck ? WEEK_CHECK_TEXTS[weekCheck] : 'A gap this size could be chance.'
-  const size = formatEffect(metric, effect ?? 0)
-  if (effect === null || size === null)
+  const size = targetMean === null || offMean === null ? null : formatDifference(metric, targetMean, offMean)
+  if (!effect || size === null)
     return { size: null, verdict: 'About the same on both sides', check: weekCheck ? check : 'There is no gap to explain.', outcome: 'unsettled' }
   const direction = isBetter(metric, effect > 0) ? 'better' : 'worse'
   return weekCheck === 'holds'

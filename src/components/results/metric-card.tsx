@@ -19,7 +19,7 @@ function SourceLine({ source: { names, method } }: { source: MetricSource }): Re
   return (
     <Row gap="xs">
       <Icon icon={Watch} size={14} color="secondary" />
-      <AppText variant="caption" color="secondary">{`From ${formatList(names)}${method ? `, measured as ${method.toUpperCase()}` : ''}`}</AppText>
+      <AppText variant="caption" color="secondary">{`From ${formatList(names)}${method ? ` (${method.toUpperCase()})` : ''}`}</AppText>
     </Row>
   )
 }

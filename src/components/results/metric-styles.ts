@@ -1,5 +1,5 @@
 import type { IconComponent } from '@/components/ui/icon'
-import type { ConfidenceLabel } from '@/domain/comparison/confidence'
+import type { ConfidenceLabel, WeekCheck } from '@/domain/comparison/confidence'
 import type { Metric } from '@/domain/health/series'
 import type { Tone } from '@/theme'
 import Activity from 'lucide-react-native/icons/activity'
@@ -12,8 +12,18 @@ export const METRIC_STYLES: Record<Metric, { icon: IconComponent, tone: Tone }> 
   sleep: { icon: Moon, tone: 'sleep' },
 }
 
-export const CONFIDENCE_BADGES: Record<ConfidenceLabel, { label: string, tone: Tone }> = {
+interface ConfidenceBadge {
+  label: string
+  tone: Tone
+}
+
+const CONFIDENCE_BADGES: Record<ConfidenceLabel, ConfidenceBadge> = {
   probable: { label: 'Signal probable', tone: 'success' },
   below_threshold: { label: 'Below threshold', tone: 'secondary' },
   needs_data: { label: 'Needs more data', tone: 'warning' },
+}
+
+/** A probable signal is green only once it holds week by week, because the label alone passes too often. */
+export function getConfidenceBadge({ label, weekCheck }: { label: ConfidenceLabel, weekCheck: WeekCheck | null }): ConfidenceBadge {
+  return label === 'probable' && weekCheck !== 'holds' ? { ...CONFIDENCE_BADGES.probable, tone: 'secondary' } : CONFIDENCE_BADGES[label]
 }

@@ -22,13 +22,13 @@ function RankedPeerRow({ metric, position }: { metric: Metric, position: PeerPos
   return (
     <>
       <Touchable aria-label={`${METRIC_NAMES[metric].title}: ${rank}. ${group}`} accessibilityHint="Shows the source and its limits" onPress={() => setIsSheetOpen(true)} style={{ gap: spacing.sm }}>
-        <Row gap="sm">
-          <Column fill>
+        <Column>
+          <Row gap="sm" justify="space-between">
             <AppText variant="smallStrong">{rank}</AppText>
-            <AppText variant="caption" color="secondary">{metric === 'rhr' ? `${group}. Lower is better.` : group}</AppText>
-          </Column>
-          <Icon icon={Info} size={16} color="secondary" />
-        </Row>
+            <Icon icon={Info} size={16} color="secondary" />
+          </Row>
+          <AppText variant="caption" color="secondary">{metric === 'rhr' ? `${group}. Lower is better.` : group}</AppText>
+        </Column>
         <PeerScale rank={position.rank} />
       </Touchable>
       <PeerSheet metric={metric} position={position} isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -28,7 +28,7 @@ export function PeerSheet({ metric, position, ...sheet }: PeerSheetProps): React
   return (
     <Sheet {...sheet} title={formatPeerRank(rank)}>
       <AppText>
-        {`You averaged ${format(mean)} on ${valueCount} of this report’s last ${RECENT_DAY_COUNT} days. Half of ${formatPeerGroup(position)} fall between ${format(norm.p25)} and ${format(norm.p75)}.`}
+        {`You averaged ${format(mean)} over this report’s last ${RECENT_DAY_COUNT} days (${valueCount} readings). Half of ${formatPeerGroup(position)} fall between ${format(norm.p25)} and ${format(norm.p75)}.`}
       </AppText>
       <Column gap="sm">
         <PeerScale rank={rank} />

@@ -15,7 +15,7 @@ import { METRIC_NAMES } from '@/domain/comparison/metric-text'
 import { formatCount } from '@/domain/plural'
 import { useIsAwaitingHealthData } from '@/hooks/use-report'
 import { describeDifference } from './describe-difference'
-import { CONFIDENCE_BADGES, METRIC_STYLES } from './metric-styles'
+import { getConfidenceBadge, METRIC_STYLES } from './metric-styles'
 import { openReport, SO_FAR_PARAMETER } from './report-link'
 
 function summarizeMetric(comparison: MetricComparison): string {
@@ -23,7 +23,7 @@ function summarizeMetric(comparison: MetricComparison): string {
   if (!source)
     return 'No readings'
   if (label === 'needs_data')
-    return `${Math.min(targetN, MIN_DAY_COUNT) + Math.min(offN, MIN_DAY_COUNT)} of ${2 * MIN_DAY_COUNT} days`
+    return `${Math.min(targetN, MIN_DAY_COUNT) + Math.min(offN, MIN_DAY_COUNT)} of ${2 * MIN_DAY_COUNT} days needed`
   const { size, outcome } = describeDifference(comparison)
   if (size === null)
     return 'About the same'
@@ -43,7 +43,7 @@ function MetricSummary({ comparison }: { comparison: MetricComparison }): ReactN
           <AppText variant="caption" color="secondary">{summarizeMetric(comparison)}</AppText>
         </Column>
       </Row>
-      <Badge {...CONFIDENCE_BADGES[comparison.label]} />
+      <Badge {...getConfidenceBadge(comparison)} />
     </Row>
   )
 }

@@ -9,20 +9,25 @@ import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
 import { Touchable } from '@/components/ui/touchable'
+import { getWeekCheck } from '@/domain/comparison/confidence'
 import { METRIC_NAMES } from '@/domain/comparison/metric-text'
 import { METRICS } from '@/domain/health/series'
 import { WEEK_STATUS_LABELS } from '@/domain/protocols/week-text'
 import { formatWeekRange } from '@/lib/format'
-import { CONFIDENCE_BADGES } from './metric-styles'
+import { getConfidenceBadge } from './metric-styles'
 import { openReport } from './report-link'
 
 /** At the default text size. With larger text the labels wrap onto more rows. */
 const MIN_LABEL_WIDTH = 72
 
-export function WeekReportRow({ week: { weekStart, status, labels }, today }: { week: WeekSummary, today: DateKey }): ReactNode {
+export function WeekReportRow({ week: { weekStart, status, labels, groups }, today }: { week: WeekSummary, today: DateKey }): ReactNode {
   const { fontScale } = useWindowDimensions()
   const range = formatWeekRange(weekStart, today)
-  const spokenLabels = METRICS.map(metric => `${METRIC_NAMES[metric].title}: ${CONFIDENCE_BADGES[labels[metric]].label}`)
+  const figures = METRICS.map((metric) => {
+    const weekCheck = getWeekCheck(groups[metric])
+    return { metric, isUnconfirmed: weekCheck !== null && weekCheck !== 'holds', ...getConfidenceBadge({ label: labels[metric], weekCheck }) }
+  })
+  const spokenLabels = figures.map(({ metric, label, isUnconfirmed }) => `${METRIC_NAMES[metric].title}: ${label}${isUnconfirmed ? ', unconfirmed' : ''}`)
   return (
     <Touchable aria-label={[range, WEEK_STATUS_LABELS[status], ...spokenLabels].join('. ')} onPress={() => openReport(weekStart)}>
       <Card>
@@ -34,15 +39,13 @@ export function WeekReportRow({ week: { weekStart, status, labels }, today }: { 
           <Icon icon={ChevronRight} size={18} color="secondary" />
         </Row>
         <Row gap="sm" align="flex-start" wrap>
-          {METRICS.map((metric) => {
-            const { label, tone } = CONFIDENCE_BADGES[labels[metric]]
-            return (
-              <Column key={metric} style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
-                <AppText variant="caption" color="secondary">{METRIC_NAMES[metric].shortTitle}</AppText>
-                <AppText variant="captionStrong" color={tone}>{label}</AppText>
-              </Column>
-            )
-          })}
+          {figures.map(({ metric, label, tone, isUnconfirmed }) => (
+            <Column key={metric} style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
+              <AppText variant="caption" color="secondary">{METRIC_NAMES[metric].shortTitle}</AppText>
+              <AppText variant="captionStrong" color={tone}>{label}</AppText>
+              {isUnconfirmed && <AppText variant="caption" color="secondary">Unconfirmed</AppText>}
+            </Column>
+          ))}
         </Row>
       </Card>
     </Touchable>

@@ -18,7 +18,7 @@ const FINDING_PHRASES: Record<Metric, { higher: string, lower: string }> = {
 
 const SHORTAGE_TEXTS: Record<DataShortage, HeadlineText> = {
   no_health_data: {
-    title: 'No health data to compare yet.',
+    title: 'No health data yet.',
     detail: 'The report needs HRV, resting heart rate or sleep from a wearable that writes to your phone’s health app.',
   },
   no_finished_week: {
@@ -26,7 +26,7 @@ const SHORTAGE_TEXTS: Record<DataShortage, HeadlineText> = {
     detail: `A week joins the report once its Sunday is over. A comparison needs ${MIN_DAY_COUNT} days from target weeks and ${MIN_DAY_COUNT} from off weeks, so at least six weeks in all.`,
   },
   never_missed: {
-    title: 'You’ve hit your target every week.',
+    title: 'Every week so far is on target.',
     detail: 'That leaves no off weeks to compare with. There’s no need to skip one: if life gets in the way, those weeks will fill in the other side.',
   },
   no_target_week: {
@@ -39,7 +39,7 @@ const SHORTAGE_TEXTS: Record<DataShortage, HeadlineText> = {
   },
 }
 
-function describeDifference(findings: readonly Finding[]): HeadlineText {
+function describeFindings(findings: readonly Finding[]): HeadlineText {
   const phrase = formatList(findings.map(({ metric, isHigher }) => FINDING_PHRASES[metric][isHigher ? 'higher' : 'lower']))
   const verdicts = [true, false].flatMap((isBetterGroup) => {
     const metrics = findings.filter(({ metric, isHigher }) => isBetter(metric, isHigher) === isBetterGroup).map(({ metric }) => metric)
@@ -75,7 +75,7 @@ function describeUnconfirmed({ kind, metrics }: Extract<Headline, { metrics: Met
 export function describeHeadline({ headline, metrics }: Pick<Report, 'headline' | 'metrics'>): HeadlineText {
   switch (headline.kind) {
     case 'difference':
-      return describeDifference(headline.findings)
+      return describeFindings(headline.findings)
     case 'needs_data':
       return SHORTAGE_TEXTS[headline.shortage]
     case 'no_difference': {

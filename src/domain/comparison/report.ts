@@ -3,6 +3,7 @@ import type { ConfidenceLabel } from './confidence'
 import type { Headline } from './headline'
 import type { MetricComparison } from './metric-comparison'
 import type { Timeline } from './timeline'
+import type { WeekGroups } from './week-groups'
 import type { DateKey } from '@/domain/dates'
 import type { HealthDays } from '@/domain/health/health-days'
 import type { Metric } from '@/domain/health/series'
@@ -39,6 +40,8 @@ export interface Report {
 /** A finished week with the labels of its report. */
 export interface WeekSummary extends ComparedWeek {
   labels: Record<Metric, ConfidenceLabel>
+  /** The input of `getWeekCheck`. Its cost grows with the number of weeks, so it is left to the rows on screen. */
+  groups: Record<Metric, WeekGroups>
 }
 
 export interface ReportList {
@@ -76,17 +79,17 @@ export function findWeekReport({ logbook, days, today }: ReportInput, weekStart:
   return createReport(createTimeline(weeks.slice(0, weekIndex + 1), days, getWeekEnd(weekStart)), logbook.profile)
 }
 
-function getWeekLabel(timeline: Timeline, metric: Metric, weekIndex: number): ConfidenceLabel {
-  const column = selectColumn(timeline.columns[metric], getWeekEndIndex(weekIndex))
-  return getConfidenceLabel(column?.groupsByWeekCount[weekIndex + 1] ?? EMPTY_GROUPS)
+function summarizeWeek({ columns }: Timeline, week: ComparedWeek, weekIndex: number): WeekSummary {
+  const getGroups = (metric: Metric): WeekGroups => selectColumn(columns[metric], getWeekEndIndex(weekIndex))?.groupsByWeekCount[weekIndex + 1] ?? EMPTY_GROUPS
+  const groups = { hrv: getGroups('hrv'), rhr: getGroups('rhr'), sleep: getGroups('sleep') }
+  return { ...week, groups, labels: { hrv: getConfidenceLabel(groups.hrv), rhr: getConfidenceLabel(groups.rhr), sleep: getConfidenceLabel(groups.sleep) } }
 }
 
 /** Lists every report in one pass over the history. */
 export function listReports({ logbook, days, today }: ReportInput): ReportList {
   const timeline = createTimeline(listComparedWeeks(logbook, today), days, today)
-  const weeks = timeline.weeks.map((week, weekIndex) => ({
-    ...week,
-    labels: { hrv: getWeekLabel(timeline, 'hrv', weekIndex), rhr: getWeekLabel(timeline, 'rhr', weekIndex), sleep: getWeekLabel(timeline, 'sleep', weekIndex) },
-  }))
-  return { soFar: createReport(timeline, logbook.profile), weeks: weeks.reverse() }
+  return {
+    soFar: createReport(timeline, logbook.profile),
+    weeks: timeline.weeks.map((week, weekIndex) => summarizeWeek(timeline, week, weekIndex)).reverse(),
+  }
 }

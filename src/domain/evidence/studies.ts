@@ -22,7 +22,7 @@ export const STUDIES: Record<StudyKey, Study> = {
     doi: '10.1016/j.xcrm.2021.100408',
     design: 'Cross-sectional',
     participants: '8 young male winter swimmers and 8 controls',
-    finding: '57 hot and 11 cold minutes a week were the swimmers’ own habits. Nobody tested them as a dose.',
+    finding: '57 hot and 11 cold minutes a week were the swimmers’ own habits. The study didn’t test them as a dose.',
   },
   chang2023: {
     citation: 'Chang 2023',
@@ -54,4 +54,4 @@ export const STUDIES: Record<StudyKey, Study> = {
   },
 }
 
-export const EVIDENCE_NOTE = 'The studies behind these protocols are observational or small, and later trials are more guarded. This report shows patterns in your own data. It can’t show a cause, and it isn’t medical advice.'
+export const EVIDENCE_NOTE = 'The studies behind these protocols are observational, and later trials are more guarded. This report shows patterns in your own data. It can’t show a cause, and it isn’t medical advice.'

@@ -36,6 +36,6 @@ export const PEER_SOURCES: Record<PeerMeasure, PeerSource> = {
     citation: 'NHANES 2011–2014, wrist accelerometry',
     doi: null,
     derivation: 'Quartiles computed from the public data of 1,720 US adults with four or more nights, as scored in jdegenfellner/SRI_BMI_NHANES_2026_reanalysis_public.',
-    limits: 'It covers ages 20 and over. Its method counts 20 to 30 minutes less sleep than consumer wearables do, so your position will read high.',
+    limits: 'It covers ages 20 and over. Its method counts 20 to 30 minutes less sleep than consumer wearables do, so your position tends to read high.',
   },
 }

@@ -10,9 +10,16 @@ test('one target week and one off week need more data and show no trend line', a
   await expect(page.getByRole('img', { name: /chart/ })).toHaveCount(0)
 })
 
+test('the chart ends its animation with the last week in view', async ({ page }) => {
+  await openApp(page, { scenario: 'effect', path: '/report/2027-01-04' })
+  await expect(page.getByRole('progressbar')).toHaveCount(0)
+  await expect(page.getByTestId('hrv-trend-plot').locator('circle').last()).toBeInViewport({ ratio: 1 })
+})
+
 test('dragging across the chart reads out the week under the pointer', async ({ page }) => {
   await openApp(page, { scenario: 'effect', path: '/report/2027-01-04' })
   await expect(getVisibleText(page, /Your HRV runs higher/)).toBeVisible()
+  await expect(page.getByRole('progressbar')).toHaveCount(0)
   const plot = page.getByTestId('hrv-trend-plot')
   await plot.hover({ position: { x: 40, y: 60 } })
   await page.mouse.down()

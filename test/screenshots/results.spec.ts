@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { clickButton, getVisibleText, openApp, test } from '../helpers/browser'
+import { clickButton, clickTab, getVisibleText, openApp, test } from '../helpers/browser'
 import { captureScreen } from '../helpers/capture-screen'
 
 const HRV_HEADLINE = /Your HRV runs higher/
@@ -54,4 +54,30 @@ test('evidence', async ({ page }) => {
   await openApp(page, { scenario: 'denied', path: '/evidence' })
   await expect(getVisibleText(page, 'Laukkanen 2015')).toBeVisible()
   await captureScreen(page, 'evidence', { isMainScreen: true, fullHeight: 3200 })
+})
+
+test('chart with a gap', async ({ page }) => {
+  await openApp(page, { scenario: 'effect', path: '/log' })
+  for (const sessionName of [/Friday 18/, /Tuesday 15/]) {
+    await clickButton(page, sessionName)
+    await clickButton(page, 'Delete session')
+  }
+  await clickTab(page, 'Results')
+  await clickButton(page, 'Open full report')
+  await expect(page.getByRole('img', { name: /^HRV chart.*no sessions: No days count/ })).toBeVisible()
+  await expect(page.getByRole('progressbar')).toHaveCount(0)
+  await captureScreen(page, 'report-gap')
+})
+
+test('first week with a skipped profile', async ({ page }) => {
+  await openApp(page)
+  for (const name of ['Get started', 'Continue', 'Continue', 'I understand', 'Start Laukkanen'])
+    await clickButton(page, name)
+  await clickTab(page, 'Results')
+  await clickButton(page, /^Subscribe/)
+  await expect(getVisibleText(page, 'Your first week is under way.')).toBeVisible()
+  await captureScreen(page, 'results-first-week')
+  await clickButton(page, 'Open full report')
+  await expect(getVisibleText(page, 'Complete your profile')).toBeVisible()
+  await captureScreen(page, 'report-first-week', { fullHeight: 1800 })
 })

@@ -27,7 +27,8 @@ function RankedPeerRow({ metric, position }: { metric: Metric, position: PeerPos
             <AppText variant="smallStrong">{rank}</AppText>
             <Icon icon={Info} size={16} color="secondary" />
           </Row>
-          <AppText variant="caption" color="secondary">{metric === 'rhr' ? `${group}. Lower is better.` : group}</AppText>
+          <AppText variant="caption" color="secondary">{group}</AppText>
+          {metric === 'rhr' && <AppText variant="caption" color="secondary">Lower is better here.</AppText>}
         </Column>
         <PeerScale rank={position.rank} />
       </Touchable>

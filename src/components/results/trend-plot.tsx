@@ -3,7 +3,7 @@ import type { TrendLayout } from './trend-layout'
 import type { Metric } from '@/domain/health/series'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated'
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg'
 import { useTheme } from '@/hooks/use-theme'
 import { fonts, radius } from '@/theme'
@@ -72,10 +72,11 @@ function Marks({ layout: { width, columns, linePath }, selectedIndex }: TrendPlo
   )
 }
 
-/** Draws the chart. The line is revealed from the left once; `withTiming` skips that under Reduce Motion. */
+/** Draws the chart. The line is revealed from the left once, except under Reduce Motion. */
 export function TrendPlot(props: TrendPlotProps): ReactNode {
   const { width } = props.layout
-  const revealedShare = useSharedValue(0)
+  const isMotionReduced = useReducedMotion()
+  const revealedShare = useSharedValue(isMotionReduced ? 1 : 0)
   const revealStyle = useAnimatedStyle(() => ({ width: revealedShare.get() * width }))
 
   useEffect(() => {

@@ -23,7 +23,7 @@ const SHORTAGE_TEXTS: Record<DataShortage, HeadlineText> = {
   },
   no_finished_week: {
     title: 'Your first week is under way.',
-    detail: `A week joins the report once its Sunday is over. A comparison needs ${MIN_DAY_COUNT} days from target weeks and ${MIN_DAY_COUNT} from off weeks, so at least six weeks in all.`,
+    detail: `A week joins the report once its Sunday is over. A comparison needs ${MIN_DAY_COUNT} days from target weeks and ${MIN_DAY_COUNT} from off weeks, so six weeks or more.`,
   },
   never_missed: {
     title: 'Every week so far is on target.',

@@ -1,13 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { openSettings } from 'expo-linking'
-import { fireEvent, screen } from 'expo-router/testing-library'
+import { screen } from 'expo-router/testing-library'
 import { Screen } from '@/components/ui/screen'
 import { addDays, MS_PER_MINUTE } from '@/domain/dates'
-import { createEnrollment, createLogbook, createProfile } from '../factories/records'
 import { createMorningSamples } from '../factories/samples'
-import { createFakeNotifier } from '../fakes/fake-notifier'
-import { renderApp } from '../helpers/render-app'
-import { advanceTime, openTab, press, setAppState, typeText } from '../helpers/user-actions'
+import { listSessions, openReview, openSetup, renderToday, restartApp, setSwitch, startSession, suspendApp } from '../helpers/timer-actions'
+import { advanceTime, openTab, press, setAppState } from '../helpers/user-actions'
 
 jest.mock('expo-keep-awake', () => ({
   ...jest.requireActual('expo-keep-awake'),
@@ -22,57 +20,14 @@ jest.mock('@/components/ui/screen', () => {
 
 const ALARM_WARNING = 'The alarm will only sound while the app is open'
 
-function renderToday({ protocolKey = 'laukkanen', profile = {}, notifier = {}, ...options } = {}) {
-  const logbook = createLogbook({ profile: createProfile(profile), enrollments: [createEnrollment({ protocolKey })] })
-  return renderApp({ logbook, services: { notifier: createFakeNotifier(notifier) }, ...options })
-}
-
-async function openSetup(options?) {
-  const app = await renderToday(options)
-  await press('Start session')
-  return app
-}
-
-async function startSession(options?) {
-  const app = await openSetup(options)
-  await press('Start')
-  return app
-}
-
 async function pressRepeatedly(name, count) {
   for (let index = 0; index < count; index++)
     await press(name)
 }
 
-/** No JavaScript timer fires while the app is suspended. */
-async function suspendApp(minutes) {
-  await setAppState('background')
-  jest.setSystemTime(Date.now() + minutes * MS_PER_MINUTE)
-  await setAppState('active')
-}
-
-async function openReview(options?) {
-  const app = await startSession(options)
-  await suspendApp(20)
-  await press(/Stop alarm/)
-  return app
-}
-
-function restartApp(app, minutesLater = 0) {
-  app.unmount()
-  return renderApp({ services: app.services, now: Date.now() + minutesLater * MS_PER_MINUTE })
-}
-
-async function setSwitch(name, value) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', value)
-  await advanceTime(0)
-}
-
 function createSamplesWithHrv(hrvMs) {
   return [...[1, 2, 3].flatMap(dayCount => createMorningSamples(addDays('2027-01-14', -dayCount))), ...createMorningSamples('2027-01-14', { hrvMs })]
 }
-
-const listSessions = app => app.stores.logbook.getState().logbook.sessions
 
 beforeEach(() => jest.clearAllMocks())
 
@@ -120,9 +75,14 @@ describe('setup', () => {
     expect(screen.getByText('19:59')).toBeOnTheScreen()
   })
 
-  it.each([['laukkanen', false], ['soberg', true]])('defaults the cold plunge of %s to %s', async (protocolKey, expected) => {
-    await openSetup({ protocolKey })
-    expect(screen.getByRole('switch', { name: 'Cold plunge', checked: expected })).toBeOnTheScreen()
+  it('has no cold plunge for Laukkanen by default', async () => {
+    await openSetup()
+    expect(screen.queryByLabelText(/^Cold: /)).toBeNull()
+  })
+
+  it('has a cold plunge for Søberg by default', async () => {
+    await openSetup({ protocolKey: 'soberg' })
+    expect(screen.getByLabelText('Cold: 4 min')).toBeOnTheScreen()
   })
 
   it('adds a cold block with the switch', async () => {
@@ -270,75 +230,6 @@ describe('a running timer', () => {
     await advanceTime(5000)
     expect(screen.getByText('19:55')).toBeOnTheScreen()
     expect(Screen).not.toHaveBeenCalled()
-  })
-})
-
-describe('review', () => {
-  it('proposes the plan for an alarm dismissed an hour late', async () => {
-    await startSession()
-    await suspendApp(80)
-    await press(/Stop alarm/)
-    expect(screen.getByLabelText('Hot, min')).toHaveDisplayValue('20')
-  })
-
-  it('saves the edited values', async () => {
-    const app = await openReview()
-    await typeText('Hot, min', '22')
-    await typeText('Note', 'Lakeside')
-    await press('Save session')
-    expect(listSessions(app)).toMatchObject([{ hotMinutes: 22, note: 'Lakeside' }])
-  })
-
-  it('goes to Today after a save, from any tab', async () => {
-    const app = await startSession()
-    await press('Minimize timer')
-    await openTab('Log')
-    await suspendApp(20)
-    await press(/Stop alarm/)
-    await press('Save session')
-    expect(app.getPathname()).toBe('/today')
-  })
-
-  it('saves once for a double tap', async () => {
-    const app = await openReview()
-    const button = screen.getByRole('button', { name: 'Save session' })
-    fireEvent.press(button)
-    fireEvent.press(button)
-    await advanceTime(0)
-    expect(listSessions(app)).toHaveLength(1)
-  })
-
-  it('discards only after confirmation', async () => {
-    const app = await openReview()
-    await press('Discard session')
-    expect(app.stores.timer.getState().timer).not.toBeNull()
-    await press('Discard')
-    expect([app.stores.timer.getState().timer, listSessions(app), app.getPathname()]).toEqual([null, [], '/today'])
-  })
-
-  it('keeps its edits through a restart', async () => {
-    const app = await openReview()
-    await typeText('Hot, min', '22')
-    await restartApp(app)
-    await press('Review your session')
-    expect(screen.getByLabelText('Hot, min')).toHaveDisplayValue('22')
-  })
-
-  it('keeps a note typed while another field is invalid', async () => {
-    await openReview()
-    await typeText('Hot, min', '600')
-    await typeText('Note', 'Lakeside')
-    await press('Review later')
-    await press('Review your session')
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lakeside')
-  })
-
-  it('stays open and says so when the save fails', async () => {
-    const app = await openReview()
-    app.services.storage.remainingWriteCount = 0
-    await press('Save session')
-    expect(screen.getByText(/Couldn’t save that/)).toBeOnTheScreen()
-    expect(app.getPathname()).toBe('/timer')
   })
 })
 

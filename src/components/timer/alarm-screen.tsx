@@ -19,6 +19,7 @@ import { BLOCK_STYLES } from './block-styles'
 
 /** The bell's share of the window height at the default text size. It shrinks as the text grows. */
 const HALO_HEIGHT_RATIO = 0.28
+const MAX_HALO_SIZE = 240
 
 const PULSE_ANIMATION = {
   animationName: { from: { transform: [{ scale: 0.78 }] }, to: { transform: [{ scale: 1 }] } },
@@ -40,7 +41,7 @@ export function AlarmScreen({ timer }: { timer: Timer }): ReactNode {
   const { colors, isDark } = useTheme()
   const insets = useSafeAreaInsets()
   const { height, fontScale } = useWindowDimensions()
-  const haloSize = height * HALO_HEIGHT_RATIO / Math.max(1, fontScale)
+  const haloSize = Math.min(MAX_HALO_SIZE, height * HALO_HEIGHT_RATIO / Math.max(1, fontScale))
   const isMotionReduced = useReducedMotion()
   const sendEvent = useTimer(state => state.sendEvent)
   const { title, body } = getAlarmText(timer)

@@ -6,5 +6,5 @@ export interface DevPlatform {
   options: DevOptions
   /** The host of the development machine, as seen from the app. */
   hostname: string
-  services: Pick<Services, 'notifier' | 'alarmPlayer' | 'fileExchange' | 'setNativeTheme' | 'TabNavigator' | 'DateTimeInput'>
+  services: Pick<Services, 'notifier' | 'alarmPlayer' | 'fileExchange' | 'setNativeTheme' | 'TabNavigator' | 'renderStackHeader' | 'DateTimeInput'>
 }

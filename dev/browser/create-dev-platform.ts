@@ -6,6 +6,7 @@ import { createBrowserAlarmPlayer } from '../fakes/browser-alarm-player'
 import { createBrowserFileExchange } from '../fakes/browser-file-exchange'
 import { createDevNotifier } from '../fakes/dev-notifier'
 import { BrowserDateTimeInput } from './browser-date-time-input'
+import { renderBrowserStackHeader } from './browser-stack-header'
 import { BrowserTabNavigator } from './browser-tab-navigator'
 import { ignoreTransformOriginWarning } from './ignore-transform-origin-warning'
 import { styleSwitches } from './style-switches'
@@ -37,6 +38,7 @@ export function createDevPlatform(): DevPlatform {
       fileExchange: createBrowserFileExchange(),
       setNativeTheme: setDocumentTheme,
       TabNavigator: BrowserTabNavigator,
+      renderStackHeader: renderBrowserStackHeader,
       DateTimeInput: BrowserDateTimeInput,
     },
   }

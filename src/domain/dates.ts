@@ -7,6 +7,7 @@ export const MS_PER_SECOND = 1000
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE
 export const MS_PER_DAY = 24 * MS_PER_HOUR
+export const MINUTES_PER_DAY = 24 * 60
 export const DAYS_PER_WEEK = 7
 
 const MS_PER_WEEK = DAYS_PER_WEEK * MS_PER_DAY

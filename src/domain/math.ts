@@ -10,3 +10,8 @@ export function calculateMean(values: readonly number[]): number | null {
 export function clampToRange(value: number, range: { min: number, max: number }): number {
   return Math.min(range.max, Math.max(range.min, value))
 }
+
+/** Rounds to 9 decimals, so that floating-point error cannot move a value across a limit. Returns 0 for -0. */
+export function removeFloatError(value: number): number {
+  return Math.round(value * 1e9) / 1e9 + 0
+}

@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from 'expo-router'
 import type { ComponentType } from 'react'
 import type { AlarmPlayer } from './alarm-player/alarm-player'
 import type { Billing } from './billing/billing'
@@ -39,5 +40,7 @@ export interface Services {
   /** Applies the theme to native controls, such as the keyboard and the pickers. */
   setNativeTheme: (theme: ThemePreference) => void
   TabNavigator: ComponentType
+  /** Replaces the native header of every stack. */
+  renderStackHeader?: NativeStackNavigationOptions['header']
   DateTimeInput: ComponentType<DateTimeInputProps>
 }

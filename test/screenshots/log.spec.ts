@@ -20,6 +20,6 @@ test('add past session', async ({ page }) => {
   await page.getByLabel('Start time').fill('23:00')
   await clickButton(page, 'Save')
   await captureScreen(page, 'session-add-invalid')
-  await page.getByLabel(/back$/i).click()
+  await clickButton(page, 'Back')
   await captureScreen(page, 'session-discard')
 })

@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { Stack } from 'expo-router'
+import { Stack, useNavigation } from 'expo-router'
 import { useHeaderHeight } from 'expo-router/react-navigation'
+import X from 'lucide-react-native/icons/x'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from '@/hooks/use-theme'
+import { navigateBack } from '@/lib/navigate-back'
 import { spacing } from '@/theme'
+import { IconButton } from './button'
 import { ToastHost } from './toast-host'
 
 interface ScreenProps {
@@ -31,6 +34,9 @@ export function Screen({ title, headerLeft, headerRight, background, footer, chi
   const insets = useSafeAreaInsets()
   const headerHeight = useHeaderHeight()
   const hasHeader = title !== undefined
+  // A deep link, such as Health Connect's to the privacy screen, can start the app with no screen to go back to.
+  const canGoBack = useNavigation().canGoBack()
+  const leftButton = headerLeft ?? (!canGoBack && <IconButton icon={X} label="Close" onPress={navigateBack} />)
 
   // The header is transparent and the container starts at the top of the window, so the keyboard needs no offset.
   return (
@@ -39,7 +45,7 @@ export function Screen({ title, headerLeft, headerRight, background, footer, chi
         options={{
           title: title ?? '',
           headerShown: hasHeader,
-          headerLeft: headerLeft ? () => headerLeft : undefined,
+          headerLeft: leftButton ? () => leftButton : undefined,
           headerRight: headerRight ? () => headerRight : undefined,
         }}
       />

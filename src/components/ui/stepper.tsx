@@ -35,7 +35,7 @@ const MAX_FONT_SCALE = 1.6
 const DIGIT_WIDTH = 13.5
 
 const styles = StyleSheet.create({
-  value: { minWidth: 72, justifyContent: 'center', gap: 2 },
+  value: { minWidth: 64, justifyContent: 'center', gap: 2 },
   input: { minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center', fontFamily: fonts.bold, fontSize: 20, fontVariant: ['tabular-nums'] },
   unit: { paddingTop: 5 },
 })

@@ -1,10 +1,9 @@
 import type { HealthDays } from './health-days'
 import { dateKeySchema } from '@contracts/records'
 import { z } from 'zod'
+import { MINUTES_PER_DAY } from '@/domain/dates'
 import { hasValues, HEALTH_ORIGINS } from './health-days'
 import { HRV_LIMITS_MS, RHR_LIMITS_BPM } from './heart-readings'
-
-const MINUTES_PER_DAY = 24 * 60
 
 const minutesSchema = z.int().min(0).max(MINUTES_PER_DAY)
 const timeMsSchema = z.int().min(0).max(Date.UTC(9999, 0))

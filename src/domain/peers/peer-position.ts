@@ -1,7 +1,7 @@
 import type { Profile, Sex } from '@contracts/records'
 import type { PeerMeasure, PeerNorm } from './peer-norms'
 import type { DateKey } from '@/domain/dates'
-import { calculateMean } from '@/domain/math'
+import { calculateMean, removeFloatError } from '@/domain/math'
 import { PEER_NORMS } from './peer-norms'
 
 export const MIN_PEER_VALUE_COUNT = 7
@@ -37,7 +37,7 @@ interface PeerInput {
 
 export function calculatePeerRank(value: number, { p25, p50, p75 }: PeerNorm): PeerRank {
   // A mean of values that all equal a quartile can miss it by rounding error.
-  const rounded = Math.round(value * 1e6) / 1e6
+  const rounded = removeFloatError(value)
   if (rounded < p25)
     return 'below_25th'
   if (rounded > p75)

@@ -3,7 +3,7 @@ import type { HealthDays } from '@/domain/health/health-days'
 import type { Metric } from '@/domain/health/series'
 import { addDays, listDates } from '@/domain/dates'
 import { getSeriesValue, getWinningValue } from '@/domain/health/series'
-import { calculateSum } from '@/domain/math'
+import { calculateSum, removeFloatError } from '@/domain/math'
 import { getScoredNight } from '@/domain/sleep/sleep-score'
 
 export const BASELINE_DAYS = { min: 3, max: 7 } as const
@@ -29,8 +29,7 @@ function compareWithBaseline(metric: Metric, value: number, priorValues: (number
     return { value, baselineDayCount, baseline: null, delta: null }
   const baseline = calculateSum(baselineValues) / baselineDayCount
   const delta = metric === 'hrv' ? 100 * (value - baseline) / baseline : value - baseline
-  // Rounding removes floating-point error, which would move a value that is exactly on a limit across it. Adding 0 turns -0 into 0.
-  return { value, baselineDayCount, baseline, delta: Math.round(delta * 1e9) / 1e9 + 0 }
+  return { value, baselineDayCount, baseline, delta: removeFloatError(delta) }
 }
 
 export function getReadinessInputs(days: HealthDays, today: DateKey): ReadinessInputs {

@@ -1,12 +1,11 @@
 import type { DateKey } from '@/domain/dates'
 import type { HealthDays } from '@/domain/health/health-days'
-import { addDays } from '@/domain/dates'
+import { addDays, MINUTES_PER_DAY } from '@/domain/dates'
 import { getWinningNight } from '@/domain/health/series'
 import { calculateSum } from '@/domain/math'
 
 export const BEDTIME_NIGHTS = { min: 3, max: 7 } as const
 const LOOKBACK_DAYS = 14
-const MINUTES_PER_DAY = 24 * 60
 
 /** Returns the shorter way around the clock from `fromMinute` to `toMinute`, positive when `toMinute` is later. */
 function subtractClockMinutes(toMinute: number, fromMinute: number): number {

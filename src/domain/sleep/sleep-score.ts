@@ -1,7 +1,7 @@
 import type { DateKey } from '@/domain/dates'
 import type { HealthDays, Night } from '@/domain/health/health-days'
 import { getWinningNight } from '@/domain/health/series'
-import { calculateSum, clampToRange } from '@/domain/math'
+import { calculateSum, clampToRange, removeFloatError } from '@/domain/math'
 import { calculateBedtimeDrift, listPriorOnsets } from './bedtime-drift'
 
 export const SLEEP_PARTS = ['performance', 'efficiency', 'restorative', 'bedtime', 'interruptions'] as const
@@ -40,9 +40,8 @@ export interface ScoredNight {
   driftMinutes: number | null
 }
 
-/** Rounds to 9 decimals first, so floating-point error cannot turn an exact half into a lower score. */
 function roundPoints(points: number): number {
-  return clampToRange(Math.round(Math.round(points * 1e9) / 1e9), { min: 0, max: MAX_PART_POINTS })
+  return clampToRange(Math.round(removeFloatError(points)), { min: 0, max: MAX_PART_POINTS })
 }
 
 function scoreAgainstTarget(value: number, target: number): number {

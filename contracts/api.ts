@@ -8,7 +8,7 @@ export const CODE_LENGTH = 6
 export const CODE_LIFETIME_MINUTES = 10
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email())
-export const codeSchema = z.string().max(32).overwrite(code => code.replace(/[\s-]/g, '')).regex(new RegExp(`^\\d{${CODE_LENGTH}}$`))
+const codeSchema = z.string().max(32).overwrite(code => code.replace(/[\s-]/g, '')).regex(new RegExp(`^\\d{${CODE_LENGTH}}$`))
 
 /** POST /auth/code answers 204. */
 export const codeRequestSchema = z.object({ email: emailSchema })
@@ -33,15 +33,12 @@ export const syncRequestSchema = z.object({ lastSyncAt: instantSchema.nullable()
 export const syncResponseSchema = z.object({
   lastSyncAt: instantSchema,
   hasMore: z.boolean(),
-  /**
-   * Present when the request's cursor was ahead of the account's, as after a database restore. The page
-   * starts at the first row, and the server may lack rows that it has acknowledged.
-   */
-  isCursorReset: z.literal(true).optional(),
+  /** Covers all of the account's rows. After the last page, a device with nothing unsent computes the same value. */
+  checksum: z.int32(),
   ...rowSetFields,
 })
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'invalid_request',
   'invalid_code',
   'unauthorized',

@@ -8,6 +8,8 @@ export interface Account {
   liveRowCount: number
   /** Live rows plus tombstones. */
   rowCount: number
+  /** Of all its rows, by `updateChecksum`. */
+  checksum: number
 }
 
 /** Returns the account's id. */

@@ -28,7 +28,7 @@ export async function authenticateToken<Result = null>(
   const tokenHash = hashSha256(token)
   const { rows: [match] } = await sql<Account & { expiresAt: Date, subqueryResult: Result }>`
     select id, last_sync_at as "lastSyncAt", live_row_count as "liveRowCount", row_count as "rowCount",
-      expires_at as "expiresAt", (${subquery}) as "subqueryResult"
+      checksum, expires_at as "expiresAt", (${subquery}) as "subqueryResult"
     from tokens join accounts on accounts.id = tokens.account_id
     where token_hash = ${tokenHash}
   `.execute(database)

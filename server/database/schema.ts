@@ -9,6 +9,7 @@ interface Tables {
     last_sync_at: Date
     live_row_count: Generated<number>
     row_count: Generated<number>
+    checksum: Generated<number>
   }
   account_rows: {
     account_id: string

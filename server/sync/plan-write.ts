@@ -1,5 +1,6 @@
 import type { Account } from '../accounts'
 import type { KeyedRow, StoredRow } from './keyed-rows'
+import { updateChecksum } from '../../contracts/checksum'
 import { compareRowVersions } from '../../contracts/last-write-wins'
 import { MAX_LIVE_ROWS_PER_ACCOUNT, MAX_ROWS_PER_ACCOUNT } from '../limits'
 import { getRowKey } from './keyed-rows'
@@ -41,8 +42,9 @@ export function planWrite(account: Account, uploadedRows: KeyedRow[], storedVers
     }
 
     const syncedAt = new Date(Math.max(nowMs, plan.nextAccount.lastSyncAt.getTime() + 1))
+    const checksum = updateChecksum(plan.nextAccount.checksum, row.content, stored?.content)
     plan.winners.push({ ...row, syncedAt })
-    plan.nextAccount = { id: account.id, lastSyncAt: syncedAt, liveRowCount, rowCount }
+    plan.nextAccount = { id: account.id, lastSyncAt: syncedAt, liveRowCount, rowCount, checksum }
   }
   return plan
 }

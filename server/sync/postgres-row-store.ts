@@ -32,7 +32,8 @@ export function createPostgresRowStore(database: Database): RowStore {
       const result = await sql`
         with updated_account as (
           update accounts
-          set last_sync_at = ${nextAccount.lastSyncAt}, live_row_count = ${nextAccount.liveRowCount}, row_count = ${nextAccount.rowCount}
+          set last_sync_at = ${nextAccount.lastSyncAt}, checksum = ${nextAccount.checksum},
+            live_row_count = ${nextAccount.liveRowCount}, row_count = ${nextAccount.rowCount}
           where id = ${account.id} and last_sync_at = ${account.lastSyncAt}
           returning id
         )

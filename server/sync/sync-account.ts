@@ -14,7 +14,6 @@ interface Page {
   rows: StoredRow[]
   /** The cursor that continues the listing, or undefined on the last page. */
   nextCursor?: Date
-  isCursorReset: boolean
 }
 
 /**
@@ -49,18 +48,18 @@ async function attemptSync(store: RowStore, token: string, request: SyncRequest,
   return {
     lastSyncAt: (page.nextCursor ?? plan.nextAccount.lastSyncAt).toISOString(),
     hasMore: page.nextCursor !== undefined,
-    ...(page.isCursorReset && { isCursorReset: true }),
+    checksum: plan.nextAccount.checksum,
     ...toRowSet([...rowsByKey.values()]),
   }
 }
 
 async function readPage(store: RowStore, account: Account, lastSyncAt: string | null): Promise<Page> {
   const cursorMs = lastSyncAt === null ? 0 : Date.parse(lastSyncAt)
-  if (cursorMs === account.lastSyncAt.getTime())
-    return { rows: [], isCursorReset: false }
+  // A cursor is ahead of its account after a database restore.
+  if (cursorMs >= account.lastSyncAt.getTime())
+    return { rows: [] }
 
-  const isCursorReset = cursorMs > account.lastSyncAt.getTime()
-  const changedRows = await store.listChangedRows(account, new Date(isCursorReset ? 0 : cursorMs), SYNC_PAGE_SIZE + 1)
+  const changedRows = await store.listChangedRows(account, new Date(cursorMs), SYNC_PAGE_SIZE + 1)
   const rows = changedRows.slice(0, SYNC_PAGE_SIZE)
-  return { rows, nextCursor: changedRows.length > rows.length ? rows.at(-1)?.syncedAt : undefined, isCursorReset }
+  return { rows, nextCursor: changedRows.length > rows.length ? rows.at(-1)?.syncedAt : undefined }
 }

@@ -4,7 +4,7 @@ import { errorResponseSchema, syncResponseSchema, verifyResponseSchema } from '@
 import axios from 'axios'
 import { z } from 'zod'
 
-export const REQUEST_TIMEOUT_MS = 30_000
+const REQUEST_TIMEOUT_MS = 30_000
 const DEFAULT_RETRY_AFTER_SECONDS = 60
 
 /** The empty body of a 204. A captive portal's 200 page does not pass for it. */

@@ -60,7 +60,7 @@ describe('createBackupApi', () => {
   })
 
   it('refuses a sync response with an invalid row', async () => {
-    const api = await startApi(respondWith(200, { ...NO_ROWS, lastSyncAt: '2027-01-11T00:00:00.000Z', hasMore: false, sessions: [{ id: 'x' }] }))
+    const api = await startApi(respondWith(200, { ...NO_ROWS, lastSyncAt: '2027-01-11T00:00:00.000Z', hasMore: false, checksum: 0, sessions: [{ id: 'x' }] }))
     expect(await api.syncRows('token', EMPTY_REQUEST)).toEqual({ ok: false, failure: { code: 'unavailable' } })
   })
 })

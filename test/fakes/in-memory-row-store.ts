@@ -33,7 +33,7 @@ export function createInMemoryRowStore(authenticateToken: (token: string) => str
     ...store,
     createAccount(nowMs: number): string {
       const id = randomUUID()
-      entries.set(id, { account: { id, lastSyncAt: new Date(nowMs), liveRowCount: 0, rowCount: 0 }, rows: new Map() })
+      entries.set(id, { account: { id, lastSyncAt: new Date(nowMs), liveRowCount: 0, rowCount: 0, checksum: 0 }, rows: new Map() })
       return id
     },
     deleteAccount: (accountId: string) => entries.delete(accountId),

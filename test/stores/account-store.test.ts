@@ -111,6 +111,13 @@ describe('syncing', () => {
     expect(await readBackupNotes()).toEqual(['final', 'first'])
   })
 
+  it('sends one request for one edit', async () => {
+    const requestCount = phone.network.syncRequests.length
+    phone.saveSession('edited', phone.logbook.sessions[0]!.id)
+    await phone.account.syncNow()
+    expect(phone.network.syncRequests).toHaveLength(requestCount + 1)
+  })
+
   it('sends one request at a time', async () => {
     await holdSync(phone)
     const requestCount = phone.network.syncRequests.length

@@ -10,7 +10,8 @@ export const createTables: Migration = {
         -- The greatest synced_at of the account's rows, or its creation time.
         last_sync_at timestamptz(3) not null,
         live_row_count integer not null default 0,
-        row_count integer not null default 0
+        row_count integer not null default 0,
+        checksum integer not null default 0
       );
 
       create table account_rows (

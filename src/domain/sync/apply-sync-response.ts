@@ -3,7 +3,7 @@ import type { RowSet } from '@contracts/records'
 import type { Logbook } from '@/domain/logbook/logbook'
 import { listRowIds, putRows } from '@/domain/logbook/put-rows'
 import { selectWinningRows } from '@/domain/logbook/select-winning-rows'
-import { queueAllRows, setUnsentIds } from './unsent-rows'
+import { setUnsentIds } from './unsent-rows'
 
 function hasEqualFields<Row extends object>(row: Row, other: Row | null | undefined): boolean {
   return !!other && (Object.keys(row) as (keyof Row)[]).every(field => row[field] === other[field])
@@ -44,7 +44,5 @@ export function applySyncResponse(logbook: Logbook, uploaded: RowSet, response: 
   const hasRows = listRowIds(uploaded).length + listRowIds(response).length > 0
   if (!hasRows && response.lastSyncAt === logbook.account.lastSyncAt)
     return logbook
-  const merged = { ...mergeServerRows(logbook, response, uploaded), account: { ...logbook.account, lastSyncAt: response.lastSyncAt } }
-  // A server restored from an older database backup may have lost rows that it acknowledged.
-  return response.isCursorReset ? queueAllRows(merged) : merged
+  return { ...mergeServerRows(logbook, response, uploaded), account: { ...logbook.account, lastSyncAt: response.lastSyncAt } }
 }

@@ -4,6 +4,7 @@ import type { LogbookStore } from '@/stores/logbook-store'
 import { toBackupFailure } from '@/api/api-error'
 import { listRowIds } from '@/domain/logbook/put-rows'
 import { applySyncResponse } from '@/domain/sync/apply-sync-response'
+import { computeChecksum, resetSyncState } from '@/domain/sync/divergence'
 import { joinAccount } from '@/domain/sync/join-account'
 import { NO_ROWS, selectUploadPage } from '@/domain/sync/unsent-rows'
 
@@ -27,8 +28,8 @@ async function restoreBackup({ logbookStore, userId, createId, sendRequest, asse
   logbookStore.getState().updateLogbook(logbook => joinAccount(logbook, { userId, pages }, { nowMs: Date.now(), createId }))
 }
 
-/** Sends one request, then more until the server has no further page and `selectRows` returns no row. */
-async function exchangePages({ logbookStore, sendRequest, assertActive }: SyncContext, selectRows: () => RowSet): Promise<void> {
+/** Sends one request, then more until the server has no further page and `selectRows` returns no row. Returns the last response. */
+async function exchangePages({ logbookStore, sendRequest, assertActive }: SyncContext, selectRows: () => RowSet): Promise<SyncResponse> {
   let rows = selectRows()
   let response: SyncResponse
   do {
@@ -39,6 +40,19 @@ async function exchangePages({ logbookStore, sendRequest, assertActive }: SyncCo
     updateLogbook(() => nextLogbook)
     rows = selectRows()
   } while (response.hasMore || listRowIds(rows).length > 0)
+  return response
+}
+
+/** Exchanges the changed rows, and then every row if the two sides still differ, as after a database restore. */
+async function reconcileRows(context: SyncContext): Promise<void> {
+  const { logbookStore, assertActive } = context
+  const selectUnsentRows = (): RowSet => selectUploadPage(logbookStore.getState().logbook)
+  const { checksum } = await exchangePages(context, selectUnsentRows)
+  assertActive()
+  if (checksum === computeChecksum(logbookStore.getState().logbook))
+    return
+  logbookStore.getState().updateLogbook(resetSyncState)
+  await exchangePages(context, selectUnsentRows)
 }
 
 /** Brings the logbook and the account's backup to the same rows. A failure keeps the pages that completed. */
@@ -47,7 +61,7 @@ export async function syncLogbook(context: SyncContext): Promise<void> {
   if (logbookStore.getState().logbook.account?.userId !== userId)
     await restoreBackup(context)
   try {
-    await exchangePages(context, () => selectUploadPage(logbookStore.getState().logbook))
+    await reconcileRows(context)
   }
   catch (error) {
     // A refused upload must not hold back the other devices' changes.

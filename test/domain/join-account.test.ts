@@ -19,7 +19,7 @@ const backup = {
 }
 
 function joinBackup(logbook: Logbook, ...pages: Partial<RowSet>[]) {
-  const responses = pages.map(page => ({ ...NO_ROWS, ...page, lastSyncAt: CURSOR, hasMore: false }))
+  const responses = pages.map(page => ({ ...NO_ROWS, ...page, lastSyncAt: CURSOR, hasMore: false, checksum: 0 }))
   return joinAccount(logbook, { userId: 'user', pages: responses }, { nowMs: Date.parse(`${TODAY}T12:00`), createId: randomUUID })
 }
 
@@ -67,7 +67,26 @@ describe('joinAccount', () => {
     expect(['2027-02-02', '2027-02-16', TODAY].map(date => getProtocolOn(result, date))).toEqual(['soberg', 'totonou', 'soberg'])
   })
 
-  it('drops an enrollment that overlaps the weeks of the backup', () => {
+  it('keeps the protocol of an overlapping enrollment for the weeks after the backup ended', () => {
+    const result = joinBackup(createPhone('2027-01-18', ['2027-01-19', '2027-02-16']), backup)
+    expect(['2027-02-02', '2027-02-16', TODAY].map(date => getProtocolOn(result, date))).toEqual(['soberg', 'totonou', 'soberg'])
+  })
+
+  it('keeps the protocol of an enrollment on both sides of the backup', () => {
+    const result = joinBackup(createPhone('2026-11-02', ['2026-11-03', '2027-02-16']), backup)
+    expect(['2026-11-03', '2027-02-02', '2027-02-16', TODAY].map(date => getProtocolOn(result, date))).toEqual(['totonou', 'soberg', 'totonou', 'soberg'])
+  })
+
+  it('keeps the protocol of the week in which the backup ended', () => {
+    expect(getProtocolOn(joinBackup(createPhone('2027-02-04', ['2027-02-05', '2027-02-16']), backup), '2027-02-02')).toBe('soberg')
+  })
+
+  it('continues an overlapping ramp as Laukkanen', () => {
+    const phone = { ...createPhone('2027-01-18', ['2027-02-16']), enrollments: [createEnrollment({ protocolKey: 'ramp', startDate: '2027-01-18' })] }
+    expect(getProtocolOn(joinBackup(phone, backup), '2027-02-16')).toBe('laukkanen')
+  })
+
+  it('drops an enrollment whose sessions are all in the weeks of the backup', () => {
     expect(joinBackup(createPhone('2027-01-18', ['2027-01-19']), backup).enrollments).toEqual(backup.enrollments)
   })
 

@@ -13,24 +13,30 @@ export const WEEKLY_SESSION_TARGET_LIMITS = { min: 1, max: 7 } as const
 
 /** Bounds every stored date, so that a mistyped year cannot create thousands of empty weeks. */
 export const EARLIEST_DATE = '2000-01-01'
+/** Keeps date arithmetic on a stored date within four-digit years. */
+const LATEST_YEAR = 2200
 
 /** The output of `Date.prototype.toISOString`. String order equals time order. */
 export const instantSchema = z.iso.datetime({ precision: 3 })
+export const MAX_INSTANT_MS = Date.parse('9999-12-31T23:59:59.999Z')
 export const dateKeySchema = z.iso.date()
 export const rowIdSchema = z.uuid().lowercase()
 
 export const protocolKeySchema = z.enum(['laukkanen', 'soberg', 'totonou', 'ramp'])
-export const sexSchema = z.enum(['female', 'male'])
-export const temperatureUnitSchema = z.enum(['F', 'C'])
+const sexSchema = z.enum(['female', 'male'])
+const temperatureUnitSchema = z.enum(['F', 'C'])
 export const alarmSoundSchema = z.enum(['bell', 'pulse', 'rise'])
 
-const notBeforeEarliestDate = z.refine<string>(value => value >= EARLIEST_DATE, `Expected a date on or after ${EARLIEST_DATE}`)
+const isInDateRange = z.refine<string>(
+  value => value >= EARLIEST_DATE && Number.parseInt(value) <= LATEST_YEAR,
+  `Expected a date from ${EARLIEST_DATE} through the year ${LATEST_YEAR}`,
+)
 
 const rowFields = { id: rowIdSchema, updatedAt: instantSchema, deleted: z.literal(false) }
 
 export const profileSchema = z.object({
   ...rowFields,
-  birthYear: z.int().min(1900).max(2200).nullable(),
+  birthYear: z.int().min(1900).max(LATEST_YEAR).nullable(),
   sex: sexSchema.nullable(),
   unit: temperatureUnitSchema,
   alarmSound: alarmSoundSchema,
@@ -41,7 +47,7 @@ export const profileSchema = z.object({
 export const enrollmentSchema = z.object({
   ...rowFields,
   protocolKey: protocolKeySchema,
-  startDate: dateKeySchema.check(notBeforeEarliestDate),
+  startDate: dateKeySchema.check(isInDateRange),
   endDate: dateKeySchema.nullable(),
   /** Totonou's sessions per week; null for the other protocols. */
   weeklySessionTarget: z.int().min(WEEKLY_SESSION_TARGET_LIMITS.min).max(WEEKLY_SESSION_TARGET_LIMITS.max).nullable(),
@@ -64,7 +70,7 @@ export function getMinuteRange(field: MinuteField, sets: number): { min: number,
 
 export const sessionSchema = z.object({
   ...rowFields,
-  startedAt: instantSchema.check(notBeforeEarliestDate),
+  startedAt: instantSchema.check(isInDateRange),
   /** Minutes east of UTC at `startedAt`. It fixes the session's local date after travel. */
   utcOffsetMinutes: z.int().min(-14 * 60).max(14 * 60),
   hotMinutes: z.int(),

@@ -56,6 +56,11 @@ describe('import', () => {
     expect(getUserData(app.stores)).toEqual(before)
   })
 
+  it('says that the backup may remove added sessions on a phone that has one', async () => {
+    await chooseFile(await openImport({ logbook: { ...createLogbook(), account: { userId: 'user', lastSyncAt: null } } }), exportText)
+    expect(screen.getByText('Your next backup removes any that you deleted after this export')).toBeOnTheScreen()
+  })
+
   it('replaces the answers of a fresh onboarding and returns to Settings', async () => {
     const app = await openImport()
     await chooseFile(app, exportText)

@@ -98,6 +98,8 @@ describe('parseExport', () => {
   it.each([
     ['sessions[1].hotMinutes', document => document.sessions[1].hotMinutes = 600],
     ['sessions[0].startedAt', document => document.sessions[0].startedAt = '03/11/2026 18:00'],
+    ['sessions[1].startedAt', document => document.sessions[1].startedAt = '9999-12-31T23:00:00.000Z'],
+    ['enrollments[0].startDate', document => document.enrollments[0].startDate = '9999-12-31'],
     ['version', document => document.version = '1'],
     ['enrollments', document => document.enrollments = []],
     ['profile', document => delete document.profile],

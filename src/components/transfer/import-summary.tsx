@@ -8,6 +8,7 @@ import { PROTOCOL_CARDS } from '@/components/protocols/protocol-cards'
 import { ListRow, ListSection } from '@/components/ui/list'
 import { formatCount } from '@/domain/plural'
 import { PROTOCOL_NAMES } from '@/domain/protocols/weekly-goal'
+import { useLogbook } from '@/hooks/use-logbook'
 
 export function formatDeletedSessions({ deletedSessionCount }: ImportPreview): string | undefined {
   if (deletedSessionCount === 0)
@@ -19,9 +20,18 @@ export function formatDeletedSessions({ deletedSessionCount }: ImportPreview): s
 export function ImportSummary({ preview }: { preview: ImportPreview }): ReactNode {
   const { addedSessionCount, updatedSessionCount, changedEnrollmentCount, healthDayCount, protocolKey } = preview
   const { icon, tone } = PROTOCOL_CARDS[protocolKey]
+  // Only the server remembers a deletion that it has acknowledged, so the preview cannot leave those sessions out.
+  const hasBackup = useLogbook(state => state.logbook.account !== null)
   return (
     <ListSection title="What will change" footer={formatDeletedSessions(preview)}>
-      {addedSessionCount > 0 && <ListRow icon={ListPlus} tone="hot" title={`${formatCount(addedSessionCount, 'session')} added`} />}
+      {addedSessionCount > 0 && (
+        <ListRow
+          icon={ListPlus}
+          tone="hot"
+          title={`${formatCount(addedSessionCount, 'session')} added`}
+          subtitle={hasBackup ? 'Your next backup removes any that you deleted after this export' : undefined}
+        />
+      )}
       {updatedSessionCount > 0 && <ListRow icon={Pencil} tone="hot" title={`${formatCount(updatedSessionCount, 'session')} updated`} subtitle="The file has newer edits" />}
       {healthDayCount > 0 && <ListRow icon={HeartPulse} tone="sleep" title={`${formatCount(healthDayCount, 'day')} of health values`} subtitle="HRV, resting heart rate and sleep" />}
       {changedEnrollmentCount > 0 && (

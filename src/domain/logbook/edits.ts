@@ -2,6 +2,7 @@ import type { Enrollment, Profile, Session, Tombstone } from '@contracts/records
 import type { Logbook } from './logbook'
 import type { SessionDraft } from './sessions'
 import type { DateKey } from '@/domain/dates'
+import { MAX_INSTANT_MS } from '@contracts/records'
 import { toDateKey, toInstant } from '@/domain/dates'
 import { sortEnrollments } from '@/domain/protocols/weekly-goal'
 import { putUnsentRows } from './put-rows'
@@ -14,9 +15,10 @@ export interface EditContext {
   createId: () => string
 }
 
-/** Returns an `updatedAt` later than that of `previous`, even when the clock is behind it. */
+/** Returns an `updatedAt` later than that of `previous`, even when the clock is behind it. It stops at `MAX_INSTANT_MS`. */
 export function getNextUpdatedAt(nowMs: number, previous?: { updatedAt: string } | null): string {
-  return toInstant(previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs)
+  const nextMs = previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs
+  return toInstant(Math.min(nextMs, MAX_INSTANT_MS))
 }
 
 export function createTombstone(row: { id: string, updatedAt: string }, nowMs: number): Tombstone {
@@ -41,7 +43,8 @@ export function startEnrollment(logbook: Logbook, choice: ProtocolChoice, { nowM
   const current = sortEnrollments(logbook.enrollments).at(-1)
   // After travel west, or a change made on a device with a fast clock, `current` can start after today.
   const startDate = current && current.startDate > today ? current.startDate : today
-  const ended = current && { ...current, endDate: startDate, updatedAt: getNextUpdatedAt(nowMs, current) }
+  // No rule reads endDate, so this write advances updatedAt by only 1 ms and loses to a start date moved on another device.
+  const ended = current && { ...current, endDate: startDate, updatedAt: getNextUpdatedAt(Date.parse(current.updatedAt), current) }
   // On equal start dates the later updatedAt wins, so the new row is stamped after the ended one.
   const started: Enrollment = { ...choice, id: createId(), startDate, endDate: null, updatedAt: getNextUpdatedAt(nowMs, ended), deleted: false }
   return putUnsentRows(logbook, { enrollments: ended ? [ended, started] : [started] })

@@ -3,18 +3,20 @@ import type { UserData } from './export-format'
 import type { Logbook } from '@/domain/logbook/logbook'
 import { getWeekStart, toDateKey } from '@/domain/dates'
 import { createTombstone, getNextUpdatedAt } from '@/domain/logbook/edits'
+import { listRowIds } from '@/domain/logbook/put-rows'
 import { selectWinningRows } from '@/domain/logbook/select-winning-rows'
 import { getSessionDate } from '@/domain/logbook/sessions'
 
 /**
  * Returns whether the logbook's profile and enrollments are only the answers of a recent onboarding:
- * they share no enrollment with `imported`, and no finished week with a session depends on them.
+ * they share no row with `imported`, and no finished week with a session depends on them.
  */
 export function hasReplaceableSetup(logbook: Logbook, imported: UserData, nowMs: number): boolean {
-  const importedIds = new Set(imported.enrollments.map(row => row.id))
-  const sharesEnrollment = [...logbook.enrollments, ...logbook.enrollmentTombstones].some(row => importedIds.has(row.id))
+  const importedIds = new Set(listRowIds({ profile: imported.profile, enrollments: imported.enrollments }))
+  const localIds = listRowIds({ profile: logbook.profile, enrollments: [...logbook.enrollments, ...logbook.enrollmentTombstones] })
+  const sharesRow = localIds.some(id => importedIds.has(id))
   const weekStart = getWeekStart(toDateKey(nowMs))
-  return !sharesEnrollment && logbook.sessions.every(session => getSessionDate(session) >= weekStart)
+  return !sharesRow && logbook.sessions.every(session => getSessionDate(session) >= weekStart)
 }
 
 /** Returns the rows to write: last write wins, except that a replaceable setup loses although it is newer. */

@@ -11,7 +11,7 @@ interface DevBackendOptions {
 /** Starts the server and prints each sign-in code. Rejects with a one-line message when it cannot start. */
 export function startDevBackend({ databaseUrl, port, host }: DevBackendOptions): Promise<Backend> {
   return startBackend({
-    environment: { DATABASE_URL: databaseUrl, PORT: String(port), HOST: host, LOG_LEVEL: 'warn' },
+    environment: { DATABASE_URL: databaseUrl, PORT: String(port), HOST: host, TRUSTED_PROXIES: 'none', LOG_LEVEL: 'warn' },
     onMail: ({ email, code }) => console.log(`Sign-in code for ${email}: ${code}`),
   })
 }

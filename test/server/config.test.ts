@@ -3,8 +3,20 @@ import { parseConfig } from '../../server/config'
 const REQUIRED = { DATABASE_URL: 'postgres://app:secret@127.0.0.1/afterheat', SMTP_URL: 'smtps://app:secret@mail.example.com' }
 
 describe('parseConfig', () => {
-  it('listens on loopback and trusts only private proxies by default', () => {
-    expect(parseConfig(REQUIRED)).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, TRUSTED_PROXIES: ['loopback', 'uniquelocal'] })
+  it('listens on loopback and trusts only a proxy on loopback by default', () => {
+    expect(parseConfig(REQUIRED)).toMatchObject({ HOST: '127.0.0.1', PORT: 3000, TRUSTED_PROXIES: ['loopback'] })
+  })
+
+  it.each(['localhost', '::1'])('trusts a proxy on loopback with HOST=%s', (HOST) => {
+    expect(parseConfig({ ...REQUIRED, HOST }).TRUSTED_PROXIES).toEqual(['loopback'])
+  })
+
+  it.each(['0.0.0.0', '::', '10.0.0.5'])('requires TRUSTED_PROXIES with HOST=%s', (HOST) => {
+    expect(() => parseConfig({ ...REQUIRED, HOST })).toThrow('Invalid configuration. TRUSTED_PROXIES: Required when HOST is not loopback')
+  })
+
+  it('accepts TRUSTED_PROXIES=none with a HOST that is not loopback', () => {
+    expect(parseConfig({ ...REQUIRED, HOST: '0.0.0.0', TRUSTED_PROXIES: 'none' }).TRUSTED_PROXIES).toEqual([])
   })
 
   it('treats an empty variable as unset', () => {

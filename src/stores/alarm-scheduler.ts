@@ -47,9 +47,11 @@ export function createAlarmScheduler({ notifier, getDesiredAlarm, onStatus }: Al
     if (key === appliedKey || (alarm && alarm.atMs <= Date.now()))
       return
     appliedKey = null
-    await notifier.cancelAlarm(ALARM_ID)
+    // A failed cancellation must not prevent the new alarm. The next call repeats both.
+    const isCancelled = await notifier.cancelAlarm(ALARM_ID).then(() => true, () => false)
     onStatus({ delivery: alarm && await scheduleAlarm(alarm, permission) })
-    appliedKey = key
+    if (isCancelled)
+      appliedKey = key
   }
 
   return () => {

@@ -91,11 +91,22 @@ describe('notification chain', () => {
     await createNotificationChain().cancelAlarm(REQUEST.id)
     expect(library[method].mock.calls.flat()).toEqual(listScheduled().map(({ identifier }) => identifier))
   })
+})
 
-  it('silences notifications in the foreground', async () => {
-    createNotificationChain()
+describe('a notification in the foreground', () => {
+  async function getBehavior(index) {
+    await createNotificationChain().scheduleAlarm(REQUEST)
     const [handler] = library.setNotificationHandler.mock.lastCall
-    expect(await handler.handleNotification()).toMatchObject({ shouldPlaySound: false, shouldShowBanner: false })
+    return handler.handleNotification({ request: listScheduled()[index] })
+  }
+
+  it('sounds only on Android when it is the first of the chain', async () => {
+    const isAndroid = Platform.OS === 'android'
+    expect(await getBehavior(0)).toMatchObject({ shouldPlaySound: isAndroid, shouldShowList: isAndroid })
+  })
+
+  it.each([1, 10, 19])('sounds at index %i', async (index) => {
+    expect(await getBehavior(index)).toMatchObject({ shouldPlaySound: true, shouldShowList: true })
   })
 })
 
@@ -139,6 +150,14 @@ describe('createAlarmKitNotifier', () => {
     const fallback = createFakeNotifier()
     await createAlarmKitNotifier(createAlarmKit('denied'), fallback).scheduleAlarm(REQUEST)
     expect(fallback.alarms).toEqual([REQUEST])
+  })
+
+  it('asks for the notification permission when the system alarm fails', async () => {
+    const alarmKit = createAlarmKit('granted')
+    alarmKit.scheduleAlarm.mockRejectedValue(new Error('maximumLimitReached'))
+    const fallback = createFakeNotifier({ permission: 'undetermined' })
+    await createAlarmKitNotifier(alarmKit, fallback).scheduleAlarm(REQUEST)
+    expect(fallback.permission).toBe('granted')
   })
 
   it('falls back when the system alarm fails', async () => {

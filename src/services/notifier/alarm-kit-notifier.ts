@@ -18,10 +18,15 @@ export function createAlarmKitNotifier(alarmKit: AlarmKitModule, fallback: Notif
     scheduleAlarm: async (request) => {
       if (alarmKit.getAuthorization() !== 'granted')
         return fallback.scheduleAlarm(request)
-      return alarmKit.scheduleAlarm(request.id, request.atMs, request.title, `${request.sound}.wav`).then(
-        () => ({ ringsInSilentMode: true }),
-        () => fallback.scheduleAlarm(request),
-      )
+      try {
+        await alarmKit.scheduleAlarm(request.id, request.atMs, request.title, `${request.sound}.wav`)
+        return { ringsInSilentMode: true }
+      }
+      catch {
+        // `requestPermission` skips this prompt for a user who allows AlarmKit.
+        await fallback.requestPermission()
+        return fallback.scheduleAlarm(request)
+      }
     },
     cancelAlarm: async (id) => {
       await fallback.cancelAlarm(id).finally(() => alarmKit.cancelAlarm(id))

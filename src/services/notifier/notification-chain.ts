@@ -1,4 +1,4 @@
-import type { NotificationPermissionsStatus } from 'expo-notifications'
+import type { NotificationBehavior, NotificationPermissionsStatus } from 'expo-notifications'
 import type { AlarmRequest, Notifier, NotifierPermission } from './notifier'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
@@ -39,12 +39,19 @@ async function createChannel({ sound, vibrate }: AlarmRequest): Promise<string> 
   return channelId
 }
 
+/**
+ * AlarmPlayer is inaudible when the media volume is off, so the chain sounds in the foreground too. Android ducks the
+ * player meanwhile. iOS would play both, so it skips the first notification and joins after CHAIN_INTERVAL_MS.
+ */
+function getForegroundBehavior(identifier: string): NotificationBehavior {
+  const isPresented = Platform.OS === 'android' || !identifier.endsWith('-0')
+  // Android plays the sound of an unlisted notification on the ring stream, and no call stops it.
+  return { shouldPlaySound: isPresented, shouldShowList: isPresented, shouldShowBanner: false, shouldSetBadge: false }
+}
+
 /** A notification sounds once, for under 30 seconds, so one alarm is a chain of notifications. */
 export function createNotificationChain(): Notifier {
-  // AlarmPlayer rings in the foreground.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false }),
-  })
+  Notifications.setNotificationHandler({ handleNotification: async ({ request }) => getForegroundBehavior(request.identifier) })
 
   async function getPermission(): Promise<NotifierPermission> {
     return toPermission(await Notifications.getPermissionsAsync())

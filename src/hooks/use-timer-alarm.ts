@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
-import { router, usePathname } from 'expo-router'
+import { router, useIsFocused, usePathname } from 'expo-router'
 import { useEffect } from 'react'
 import { MS_PER_SECOND } from '@/domain/dates'
 import { getRemainingMs } from '@/domain/timer/timer'
@@ -42,25 +42,36 @@ function useAwakeScreen(): void {
   }, [isInSession])
 }
 
-/** Drives the timer from any screen. Mount it once, inside the router and after onboarding. */
+/** Opens the alarm screen while the timer rings. This includes a launch by a tap on the notification. */
+function useAlarmScreen(): void {
+  const isRinging = useTimer(selectIsRinging)
+  const isAppStackFocused = useIsFocused()
+  const pathname = usePathname()
+
+  useEffect(() => {
+    if (!isRinging || pathname === '/timer')
+      return
+    // From a root screen such as /privacy, `navigate` would mount a second app stack.
+    if (isAppStackFocused)
+      router.navigate('/timer')
+    else
+      router.dismissTo('/timer')
+  }, [isRinging, isAppStackFocused, pathname])
+}
+
+/** Drives the timer from any screen. Mount it once, in the layout of the app stack. */
 export function useTimerAlarm(): void {
   const { alarmPlayer } = useServices()
   const { alarmSound, vibrate } = useProfile()
   const isRinging = useTimer(selectIsRinging)
   const syncAlarm = useTimer(state => state.syncAlarm)
-  const pathname = usePathname()
 
   useTimerTicks()
   useAwakeScreen()
+  useAlarmScreen()
   // The permission can change in system settings, and the sound in the profile.
   useForeground(syncAlarm)
   useEffect(() => void syncAlarm(), [syncAlarm, alarmSound, vibrate])
 
   useEffect(() => isRinging ? alarmPlayer.playAlarm({ sound: alarmSound, vibrate }) : undefined, [isRinging, alarmPlayer, alarmSound, vibrate])
-
-  // This also handles a tap on the notification, which opens the app while the timer is ringing.
-  useEffect(() => {
-    if (isRinging && pathname !== '/timer')
-      router.navigate('/timer')
-  }, [isRinging, pathname])
 }

@@ -1,11 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { openSettings } from 'expo-linking'
+import { router } from 'expo-router'
 import { screen } from 'expo-router/testing-library'
 import { Screen } from '@/components/ui/screen'
 import { addDays, MS_PER_MINUTE } from '@/domain/dates'
 import { createMorningSamples } from '../factories/samples'
 import { listSessions, openReview, openSetup, renderToday, restartApp, setSwitch, startSession, suspendApp } from '../helpers/timer-actions'
-import { advanceTime, openTab, press, setAppState } from '../helpers/user-actions'
+import { advanceTime, openTab, press, setAppState, typeText } from '../helpers/user-actions'
 
 jest.mock('expo-keep-awake', () => ({
   ...jest.requireActual('expo-keep-awake'),
@@ -230,6 +231,41 @@ describe('a running timer', () => {
     await advanceTime(5000)
     expect(screen.getByText('19:55')).toBeOnTheScreen()
     expect(Screen).not.toHaveBeenCalled()
+  })
+})
+
+describe('an alarm over another screen', () => {
+  async function ringOverPrivacyScreen() {
+    const app = await startSession()
+    await press('Minimize timer')
+    await openTab('Settings')
+    await press('Privacy')
+    await suspendApp(20)
+    return app
+  }
+
+  it('plays once over a screen of the root stack', async () => {
+    const { services } = await ringOverPrivacyScreen()
+    expect(services.alarmPlayer.playing).toHaveLength(1)
+  })
+
+  it('leads from a screen of the root stack to Today, with no history', async () => {
+    const app = await ringOverPrivacyScreen()
+    await press(/Stop alarm/)
+    await press('Save session')
+    expect([app.getPathname(), router.canDismiss()]).toEqual(['/today', false])
+  })
+
+  it('returns to a form with unsaved changes after the review', async () => {
+    const app = await startSession()
+    await press('Minimize timer')
+    await openTab('Log')
+    await press('Add past session')
+    await typeText('Note', 'Lakeside')
+    await suspendApp(20)
+    await press(/Stop alarm/)
+    await press('Save session')
+    expect([app.getPathname(), screen.getByLabelText('Note').props.value]).toEqual(['/session/new', 'Lakeside'])
   })
 })
 

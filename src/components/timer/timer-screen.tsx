@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { router } from 'expo-router'
+import { router, useNavigation } from 'expo-router'
 import { useState } from 'react'
 import { Screen } from '@/components/ui/screen'
 import { useTimer } from '@/hooks/use-timer'
@@ -13,17 +13,23 @@ import { SetupScreen } from './setup-screen'
 export function TimerScreen(): ReactNode {
   const timer = useTimer(state => state.timer)
   const isRinging = useTimer(selectIsRinging)
+  const navigation = useNavigation()
   const [isClosing, setIsClosing] = useState(false)
 
-  function closeToToday(): void {
+  /** Goes to Today, unless the alarm opened over a pushed screen, which can hold unsaved changes. */
+  function closeTimer(): void {
     setIsClosing(true)
-    router.dismissTo('/today')
+    const previousRouteName = navigation.getState()?.routes.at(-2)?.name ?? '(tabs)'
+    if (previousRouteName === '(tabs)')
+      router.dismissTo('/today')
+    else
+      router.back()
   }
 
   // Without this, setup would show during the closing animation, and a second tap on Save would hit Start.
   if (!timer)
     return isClosing ? <Screen title="" /> : <SetupScreen />
   if (timer.status === 'review')
-    return <ReviewScreen timer={timer} onDone={closeToToday} />
+    return <ReviewScreen timer={timer} onDone={closeTimer} />
   return isRinging ? <AlarmScreen timer={timer} /> : <RunningScreen timer={timer} />
 }

@@ -161,6 +161,15 @@ describe('the plans', () => {
     expectLocked()
   })
 
+  it('load again when the tab is reopened after a failure', async () => {
+    const app = await renderResults({ billingMode: 'unreachable' })
+    await openTab('Log')
+    Object.assign(app.services.billing, createSandboxBilling({ storage: createMemoryStorage() }))
+    await openTab('Results')
+    await advanceTime(SANDBOX_DELAY_MS + NOTIFY_DELAY_MS)
+    expect(screen.getByRole('button', { name: SUBSCRIBE_BUTTON })).toBeOnTheScreen()
+  })
+
   it('load on a retry', async () => {
     const app = await renderResults({ billingMode: 'unreachable' })
     Object.assign(app.services.billing, createSandboxBilling({ storage: createMemoryStorage() }))

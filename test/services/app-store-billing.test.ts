@@ -124,6 +124,20 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toEqual(MONTHLY_ENTITLEMENT)
   })
 
+  it('does not wait for a transaction to finish', async () => {
+    const billing = createTestBilling({
+      getCurrentEntitlements: async () => [createTransaction()],
+      getUnfinishedTransactions: async () => [createTransaction()],
+      finishTransaction: () => new Promise(() => {}),
+    })
+    const onEntitlement = jest.fn()
+
+    void billing.getEntitlement().then(onEntitlement)
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(onEntitlement).toHaveBeenCalledWith(MONTHLY_ENTITLEMENT)
+  })
+
   it('finishes only verified transactions', async () => {
     const finishTransaction = jest.fn()
     const transactions = [createTransaction({ transactionId: '1', isVerified: false }), createTransaction({ transactionId: '2' })]

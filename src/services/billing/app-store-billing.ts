@@ -38,10 +38,13 @@ export function createAppStoreBilling(storeKit: StoreKitModule): Billing {
     return endMs !== null && endMs > Date.now() ? { active: true, productId: latest.productId, expiresAt: toInstant(endMs) } : NO_ENTITLEMENT
   }
 
-  /** Finishing loses nothing: a finished subscription stays among the current entitlements. */
+  /**
+   * Finishing contacts the App Store, so it is not awaited; the next query repeats one that fails.
+   * A finished subscription stays among the current entitlements.
+   */
   async function finishVerifiedTransactions(): Promise<void> {
     const transactions = await storeKit.getUnfinishedTransactions()
-    await Promise.all(transactions.filter(({ isVerified }) => isVerified).map(({ transactionId }) => storeKit.finishTransaction(transactionId)))
+    void Promise.allSettled(transactions.filter(({ isVerified }) => isVerified).map(({ transactionId }) => storeKit.finishTransaction(transactionId)))
   }
 
   async function getEntitlement(): Promise<Entitlement> {

@@ -1,9 +1,15 @@
 import type { ExpoConfig } from 'expo/config'
+import { z } from 'zod'
 import { version } from './package.json'
 
 const APPLICATION_ID = 'app.afterheat'
 const IMAGES = './src/assets/images'
 const SOUNDS = './src/assets/sounds'
+
+// Expo evaluates this file before it bundles, so an invalid address fails the build and never reaches a phone.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim()
+if (apiUrl && !z.url({ protocol: /^https$/ }).safeParse(apiUrl).success)
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, received "${apiUrl}"`)
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: APPLICATION_ID,

@@ -14,9 +14,18 @@ describe('getApiUrl', () => {
     process.env.EXPO_PUBLIC_API_URL = ''
     expect(getApiUrl()).toBeNull()
   })
+})
 
-  it.each(['http://backup.example.com', 'backup.example.com'])('refuses %s', (url) => {
+describe('app.config.ts', () => {
+  const loadAppConfig = () => jest.isolateModules(() => jest.requireActual('../../app.config'))
+
+  it.each(['', ' https://backup.example.com/api '])('accepts EXPO_PUBLIC_API_URL=%j', (url) => {
     process.env.EXPO_PUBLIC_API_URL = url
-    expect(getApiUrl).toThrow('must be an https:// URL')
+    expect(loadAppConfig).not.toThrow()
+  })
+
+  it.each(['http://backup.example.com', 'backup.example.com'])('fails the build for EXPO_PUBLIC_API_URL=%j', (url) => {
+    process.env.EXPO_PUBLIC_API_URL = url
+    expect(loadAppConfig).toThrow('must be an https:// URL')
   })
 })

@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@/domain/dates'
 import { correctForClockChange } from '@/domain/timer/clock-change'
-import { getAlarmAtMs, getCurrentBlock, getRemainingMs, isAlarmDue, timerSchema } from '@/domain/timer/timer'
+import { applyTimerEvent, getAlarmAtMs, getCurrentBlock, getRemainingMs, timerSchema } from '@/domain/timer/timer'
 import { CONTRAST_PLAN, getTimeMs, HOT_PLAN, runTimer, START_MS, TOTONOU_PLAN } from '../factories/timer'
 
 describe('timer', () => {
@@ -8,8 +8,8 @@ describe('timer', () => {
     expect(getRemainingMs(runTimer(HOT_PLAN), getTimeMs(13))).toBe(7 * MS_PER_MINUTE)
   })
 
-  it.each([[19.999, false], [20, true], [600, true]])('after %d of 20 minutes has isAlarmDue=%s', (minutes, expected) => {
-    expect(isAlarmDue(runTimer(HOT_PLAN), getTimeMs(minutes))).toBe(expected)
+  it.each([[19.999, 'running'], [20, 'review'], [600, 'review']])('dismissed after %d of 20 minutes has status=%s', (minutes, expected) => {
+    expect(applyTimerEvent(runTimer(HOT_PLAN), 'dismiss', getTimeMs(minutes)).status).toBe(expected)
   })
 
   it('does not count down while paused', () => {

@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
-import { ANDROID_SHARE_RETENTION_MS, createFileExchange } from '@/services/file-exchange/create-file-exchange'
+import { MS_PER_MINUTE } from '@/domain/dates'
+import { createFileExchange } from '@/services/file-exchange/create-file-exchange'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
@@ -50,7 +51,7 @@ describe('shareTextFile', () => {
 
   it('leaves no file after the retention period', async () => {
     await createFileExchange().shareTextFile(EXPORT_FILE)
-    jest.advanceTimersByTime(ANDROID_SHARE_RETENTION_MS)
+    jest.advanceTimersByTime(10 * MS_PER_MINUTE)
     expect(listFiles(Paths.cache)).toEqual([])
   })
 

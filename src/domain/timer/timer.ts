@@ -76,7 +76,7 @@ export function getAlarmAtMs(timer: Timer): number {
   return timer.statusChangedAtMs + getBlockMs(timer) - timer.elapsedMs
 }
 
-export function isAlarmDue(timer: Timer, nowMs: number): boolean {
+function isAlarmDue(timer: Timer, nowMs: number): boolean {
   return timer.status === 'running' && nowMs >= getAlarmAtMs(timer)
 }
 

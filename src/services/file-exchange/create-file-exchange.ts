@@ -7,7 +7,7 @@ import { Platform } from 'react-native'
 import { MS_PER_MINUTE } from '@/domain/dates'
 
 /** Android reports that the chooser closed, not that the receiving app has read the file. */
-export const ANDROID_SHARE_RETENTION_MS = 10 * MS_PER_MINUTE
+const ANDROID_SHARE_RETENTION_MS = 10 * MS_PER_MINUTE
 
 function getRootDirectory(): Directory {
   return new Directory(Paths.cache, 'file-exchange')

@@ -9,6 +9,7 @@ import { BrowserDateTimeInput } from './browser-date-time-input'
 import { renderBrowserStackHeader } from './browser-stack-header'
 import { BrowserTabNavigator } from './browser-tab-navigator'
 import { ignoreTransformOriginWarning } from './ignore-transform-origin-warning'
+import { reportFontScale } from './report-font-scale'
 import { styleSwitches } from './style-switches'
 
 const OPTIONS_KEY = 'dev-options'
@@ -27,6 +28,7 @@ function setDocumentTheme(theme: ThemePreference): void {
 
 export function createDevPlatform(): DevPlatform {
   ignoreTransformOriginWarning()
+  reportFontScale()
   styleSwitches()
   const options = readOptions()
   return {

@@ -6,7 +6,7 @@ export function styleSwitches(): void {
   style.textContent = `
     ${SWITCH} { width: 51px !important; height: 31px !important }
     ${SWITCH} > div:nth-child(1) { height: 100% !important; border-radius: 16px !important }
-    ${SWITCH} > div:nth-child(2) { width: 27px !important; height: 27px !important; inset-inline-start: 2px !important; margin: 0 !important; background: #fff !important }
+    ${SWITCH} > div:nth-child(2) { width: 27px !important; height: 27px !important; top: 2px !important; inset-inline-start: 2px !important; margin: 0 !important; background: #fff !important }
     ${SWITCH}:has(:checked) > div:nth-child(2) { inset-inline-start: 22px !important }
   `
   document.head.append(style)

@@ -12,17 +12,25 @@ async function saveScreenshot(page: Page, fileName: string, viewport: { width: n
   await page.screenshot({ path: `screenshots/${fileName}.png`, style: '.__expo_fast_refresh { display: none !important }' })
 }
 
-/** A browser has no text size setting. This scales each text as AppText does at 200%, by its font size. */
+/** A browser has no text size setting. This sets `fontScale` to 2, then scales each text as AppText would. */
 async function saveLargeTextScreenshot(page: Page, fileName: string) {
-  const css = await page.evaluate(() => [...document.querySelectorAll('[dir="auto"]')].map((element, index) => {
-    const { fontSize, lineHeight } = getComputedStyle(element)
-    const scale = { '20px': 1.6, '24px': 1.5, '32px': 1.4 }[fontSize] ?? (Number.parseFloat(fontSize) > 32 ? 1 : 2)
-    element.setAttribute('data-text-index', String(index))
-    return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`
+  const viewport = { ...PHONE, height: 2 * PHONE.height }
+  const rootStyle = await page.addStyleTag({ content: 'html { font-size: 32px }' })
+  await page.setViewportSize(viewport)
+  await page.waitForTimeout(RENDER_DELAY_MS)
+  const css = await page.evaluate(() => [...document.querySelectorAll('[dir="auto"]:not([role="tab"] *)')].flatMap((text, textIndex) => {
+    const outerSize = Number.parseFloat(getComputedStyle(text).fontSize)
+    const scale = { 20: 1.6, 24: 1.5, 32: 1.4 }[outerSize] ?? (outerSize > 32 ? 1 : 2)
+    return [text, ...text.querySelectorAll('span')].map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element)
+      element.setAttribute('data-text-id', `${textIndex}-${index}`)
+      return `[data-text-id="${textIndex}-${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`
+    })
   }).join('\n'))
-  const styleTag = await page.addStyleTag({ content: `${css}\n[role="tab"] [data-text-index] { font-size: 11px !important; line-height: 16px !important }` })
-  await saveScreenshot(page, fileName, { ...PHONE, height: 2 * PHONE.height })
-  await styleTag.evaluate(element => element.remove())
+  const textStyle = await page.addStyleTag({ content: css })
+  await saveScreenshot(page, fileName, viewport)
+  for (const style of [rootStyle, textStyle])
+    await style.evaluate(element => element.remove())
 }
 
 export async function listSeriousViolations(page: Page) {

@@ -10,6 +10,7 @@ import { listStyles } from '@/components/ui/list'
 import { Touchable } from '@/components/ui/touchable'
 import { getSessionDate } from '@/domain/logbook/sessions'
 import { convertFromFahrenheit } from '@/domain/temperature'
+import { useRowLayout } from '@/hooks/use-row-layout'
 import { formatClockTime, formatWeekday, getDayOfMonth } from '@/lib/format'
 
 function formatDetails({ startedAt, utcOffsetMinutes, tempF, sets, note }: Session, unit: TemperatureUnit): string {
@@ -23,17 +24,22 @@ function formatDetails({ startedAt, utcOffsetMinutes, tempF, sets, note }: Sessi
 
 export function SessionRow({ session, unit }: { session: Session, unit: TemperatureUnit }): ReactNode {
   const date = getSessionDate(session)
+  const { hasIcon, hasTwoColumns } = useRowLayout()
+  const minutes = (
+    <Column align={hasTwoColumns ? 'flex-end' : 'flex-start'}>
+      <AppText variant="bodyStrong" isTabular>{`${session.hotMinutes} min`}</AppText>
+      {session.coldMinutes > 0 && <AppText variant="caption" color="cold">{`+${session.coldMinutes} min cold`}</AppText>}
+    </Column>
+  )
   return (
     <Touchable onPress={() => router.navigate(`/session/${session.id}`)} style={listStyles.row}>
-      <IconCircle icon={Flame} tone="hot" />
+      {hasIcon && <IconCircle icon={Flame} tone="hot" />}
       <Column fill>
         <AppText variant="bodyStrong">{`${formatWeekday(date)} ${getDayOfMonth(date)}`}</AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>{formatDetails(session, unit)}</AppText>
+        {!hasTwoColumns && minutes}
       </Column>
-      <Column align="flex-end" style={{ maxWidth: '35%' }}>
-        <AppText variant="bodyStrong" isTabular>{`${session.hotMinutes} min`}</AppText>
-        {session.coldMinutes > 0 && <AppText variant="caption" color="cold" align="right">{`+${session.coldMinutes} min cold`}</AppText>}
-      </Column>
+      {hasTwoColumns && minutes}
       <Icon icon={ChevronRight} size={18} color="secondary" />
     </Touchable>
   )

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import type { IconComponent } from './icon'
 import type { Tone } from '@/theme'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, Switch, View } from 'react-native'
+import { useRowLayout } from '@/hooks/use-row-layout'
 import { useTheme } from '@/hooks/use-theme'
 import { spacing } from '@/theme'
 import { AppText } from './app-text'
@@ -26,11 +27,9 @@ interface ListRowProps extends RowLabelProps {
   disabled?: boolean
 }
 
-/** Below this width, in points at the default text size, a row's icon gives its space to the label. */
-const MIN_WIDTH_WITH_ICON = 330
-
 export const listStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  value: { maxWidth: '45%', textAlign: 'right' },
   caption: { paddingHorizontal: spacing.xs },
 })
 
@@ -45,27 +44,30 @@ export function ListSection({ title, footer, children }: PropsWithChildren<{ tit
 }
 
 export function RowIcon({ icon, tone }: Pick<RowLabelProps, 'icon' | 'tone'>): ReactNode {
-  const { width, fontScale } = useWindowDimensions()
-  return icon && width / fontScale >= MIN_WIDTH_WITH_ICON ? <IconCircle icon={icon} tone={tone} size={32} /> : null
+  const { hasIcon } = useRowLayout()
+  return icon && hasIcon ? <IconCircle icon={icon} tone={tone} size={32} /> : null
 }
 
-export function RowLabel({ title, subtitle, icon, tone }: RowLabelProps): ReactNode {
+export function RowLabel({ title, subtitle, icon, tone, children }: PropsWithChildren<RowLabelProps>): ReactNode {
   return (
     <>
       <RowIcon icon={icon} tone={tone} />
       <Column fill>
         <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>{title}</AppText>
         {subtitle !== undefined && <AppText variant="small" color="secondary">{subtitle}</AppText>}
+        {children}
       </Column>
     </>
   )
 }
 
 export function ListRow({ value, accessory, onPress, disabled, ...label }: ListRowProps): ReactNode {
+  const { hasTwoColumns } = useRowLayout()
+  const valueText = value !== undefined && <AppText variant="small" color="secondary" style={hasTwoColumns && listStyles.value}>{value}</AppText>
   const content = (
     <>
-      <RowLabel {...label} />
-      {value !== undefined && <AppText variant="small" color="secondary" align="right" style={{ maxWidth: '45%' }}>{value}</AppText>}
+      <RowLabel {...label}>{!hasTwoColumns && valueText}</RowLabel>
+      {hasTwoColumns && valueText}
       {accessory ?? (onPress && <Icon icon={ChevronRight} size={18} color="secondary" />)}
     </>
   )

@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo'
-import { screen } from 'expo-router/testing-library'
+import { router } from 'expo-router'
+import { act, screen } from 'expo-router/testing-library'
 import { NativeTabNavigator } from '@/components/shell/native-tab-navigator'
 import { createLogbook } from '../factories/records'
 import { createMemoryStorage } from '../fakes/memory-storage'
 import { renderApp } from '../helpers/render-app'
-import { press } from '../helpers/user-actions'
+import { advanceTime, press } from '../helpers/user-actions'
 
 const CORRUPT_TEXT = '{"version":1,"data":{"sessions":['
 const UNREADABLE_TITLE = 'Some saved data couldn’t be read'
@@ -47,6 +48,12 @@ describe('navigation', () => {
     expect(screen).toHavePathname('/today')
   })
 
+  it('keeps a deep-linked session form above the tabs', async () => {
+    await renderApp({ url: '/session/new', logbook: createLogbook() })
+    await press('Save')
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen()
+  })
+
   it('renders a route in the native tabs', async () => {
     await renderApp({ url: '/log', logbook: createLogbook(), services: { TabNavigator: NativeTabNavigator } })
     expect(screen.getByText('No sessions yet. Start one from Today.')).toBeOnTheScreen()
@@ -62,6 +69,17 @@ describe('navigation', () => {
     await press('Back to Afterheat')
     consoleError.mockRestore()
     expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen()
+  })
+})
+
+describe('sheet', () => {
+  it('closes when another screen opens', async () => {
+    await renderApp({ logbook: createLogbook() })
+    await press('How sleep is scored')
+    act(() => router.navigate('/timer'))
+    await advanceTime(0)
+    act(() => router.back())
+    expect(screen.queryByText(/^Five parts/)).toBeNull()
   })
 })
 

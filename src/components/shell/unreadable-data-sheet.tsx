@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/layout'
 import { Sheet } from '@/components/ui/sheet'
 import { useServices } from '@/hooks/use-app-context'
 import { usePreferences } from '@/hooks/use-preferences'
+import { useTimer } from '@/hooks/use-timer'
 import { trySave } from '@/lib/try-save'
 import { listUnreadableDocuments } from '@/stores/document-storage'
 
@@ -17,6 +18,8 @@ export function UnreadableDataSheet(): ReactNode {
   const savePreferences = usePreferences(state => state.savePreferences)
   const [documents] = useState(() => [storage, healthStorage].flatMap(listUnreadableDocuments))
   const [isVisible, setIsVisible] = useState(documents.length > acknowledgedCount)
+  // This sheet is above every screen, so it would cover a ringing alarm.
+  const hasTimer = useTimer(state => state.timer !== null)
   const [shareError, setShareError] = useState<string>()
 
   function acknowledge(): void {
@@ -30,7 +33,7 @@ export function UnreadableDataSheet(): ReactNode {
   }
 
   return (
-    <Sheet isVisible={isVisible} title="Some saved data couldn’t be read" onClose={acknowledge}>
+    <Sheet isVisible={isVisible && !hasTimer} title="Some saved data couldn’t be read" onClose={acknowledge}>
       <AppText color="secondary">
         It has been set aside on this phone exactly as it was, and nothing will overwrite it. If sessions are missing, sign in or import an export file to bring them back.
       </AppText>

@@ -4,6 +4,7 @@ import { useHeaderHeight } from 'expo-router/react-navigation'
 import X from 'lucide-react-native/icons/x'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll'
 import { useTheme } from '@/hooks/use-theme'
 import { navigateBack } from '@/lib/navigate-back'
 import { spacing } from '@/theme'
@@ -33,14 +34,15 @@ export function Screen({ title, headerLeft, headerRight, background, footer, chi
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const headerHeight = useHeaderHeight()
+  const inputScrollProps = useFocusedInputScroll()
   const hasHeader = title !== undefined
   // A deep link, such as Health Connect's to the privacy screen, can start the app with no screen to go back to.
   const canGoBack = useNavigation().canGoBack()
   const leftButton = headerLeft ?? (!canGoBack && <IconButton icon={X} label="Close" onPress={navigateBack} />)
 
-  // The header is transparent and the container starts at the top of the window, so the keyboard needs no offset.
+  // The keyboard covers the home indicator, so the footer's bottom inset can go behind it.
   return (
-    <KeyboardAvoidingView behavior="padding" style={[screenStyles.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[screenStyles.fill, { backgroundColor: colors.background }]}>
       <Stack.Screen
         options={{
           title: title ?? '',
@@ -52,6 +54,7 @@ export function Screen({ title, headerLeft, headerRight, background, footer, chi
       {background}
       <View style={[screenStyles.fill, { marginTop: hasHeader ? headerHeight : insets.top }]}>
         <ScrollView
+          {...inputScrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

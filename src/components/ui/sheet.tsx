@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react'
+import { useIsFocused } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import { useEffect } from 'react'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
@@ -35,6 +36,13 @@ export function Sheet({ isVisible, title, onClose, children }: PropsWithChildren
   const isMotionReduced = useReducedMotion()
   const offset = useSharedValue(ENTER_DISTANCE)
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
+
+  // When another screen opens, such as the alarm, iOS dismisses the modal without calling onRequestClose.
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (isVisible && !isFocused)
+      onClose()
+  }, [isVisible, isFocused, onClose])
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)

@@ -2,14 +2,16 @@ import type { Buffer } from 'node:buffer'
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import path from 'node:path'
+import { scripts } from '../../package.json'
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..')
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>
 
-/** Runs server/main.ts in a child process on a free port. Rejects with its exit code and stderr when it does not start. */
+/** Runs the `server` script in a shell, as npm does, on a free port. Rejects with its exit code and stderr when it does not start. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(scripts.server, {
+    shell: true,
     cwd: REPOSITORY_ROOT,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
   })

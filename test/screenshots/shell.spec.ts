@@ -1,10 +1,16 @@
 import { expect } from '@playwright/test'
-import { getVisibleText, openApp, test } from '../helpers/browser'
+import { clickButton, getVisibleText, openApp, test } from '../helpers/browser'
 import { captureScreen } from '../helpers/capture-screen'
 
-test('empty log, offline', async ({ page, context }) => {
+test('empty log, online and offline', async ({ page, context }) => {
   await openApp(page, { scenario: 'first-night', path: '/log' })
-  await expect(getVisibleText(page, 'Add past session')).toBeVisible()
+  for (const sessionName of [/Wednesday 13/, /Monday 11/]) {
+    await clickButton(page, sessionName)
+    await clickButton(page, 'Delete session')
+  }
+  await expect(getVisibleText(page, 'No sessions yet')).toBeVisible()
+  await page.clock.fastForward('00:15')
+  await captureScreen(page, 'log-empty')
   await context.setOffline(true)
   await expect(getVisibleText(page, /You’re offline/)).toBeVisible()
   await captureScreen(page, 'log-offline')

@@ -3,7 +3,7 @@ import type { DevOptions } from '../../dev/dev-options'
 import { test as base, expect } from '@playwright/test'
 
 /** A Thursday morning in the time zone of playwright.config.ts. */
-export const BROWSER_NOW = '2027-01-14T09:00:00+02:00'
+const BROWSER_NOW = '2027-01-14T09:00:00+02:00'
 
 /** Fails a test whose page logs a console error or throws. Failed requests are left to the test. */
 export const test = base.extend({

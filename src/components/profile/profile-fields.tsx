@@ -11,7 +11,7 @@ const SEX_OPTIONS = [
   { value: 'male', label: 'Male' },
 ] as const
 
-export const UNIT_OPTIONS = [
+const UNIT_OPTIONS = [
   { value: 'F', label: 'Fahrenheit (°F)' },
   { value: 'C', label: 'Celsius (°C)' },
 ] as const

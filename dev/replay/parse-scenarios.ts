@@ -3,12 +3,19 @@ import { enrollmentSchema, profileSchema, sessionSchema } from '@contracts/recor
 import { z } from 'zod'
 import { toInstant } from '@/domain/dates'
 import { HRV_METHODS, SLEEP_STAGES } from '@/domain/health/health-sample'
-import { applyDefaultOffset, parseUtcOffsetMinutes } from './utc-offsets'
+import { parseStatedOffset } from '@/domain/health/wall-clock'
 
 const MAX_REPORTED_ISSUES = 10
 const INSTANT_ERROR = 'Expected an ISO 8601 instant with an offset, such as 2027-01-11T07:00:00+10:00'
 
-const instantSchema = z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], INSTANT_ERROR)
+/** Rewrites the offsets `+1000` and `+10` as `+10:00`. */
+function normalizeOffset(instant: string): string {
+  return instant.replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`)
+}
+
+const instantSchema = z.string(INSTANT_ERROR)
+  .overwrite(normalizeOffset)
+  .pipe(z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], INSTANT_ERROR))
 const sampleFields = { sourceId: z.string().min(1), startAt: instantSchema, endAt: instantSchema }
 
 // Implausible values pass, because the app's aggregation decides what to drop.
@@ -40,6 +47,8 @@ const fileScenarioSchema = z.object({
 type FileScenario = z.infer<typeof fileScenarioSchema>
 
 export interface ReplayScenario extends Pick<FileScenario, 'now' | 'profile' | 'samples'> {
+  /** The offset of `now`. It stands for the phone's, so the machine's time zone has no effect. */
+  phoneOffsetMinutes: number
   enrollments: Enrollment[]
   sessions: Session[]
 }
@@ -50,20 +59,22 @@ function createRowFields(index: number): Pick<Session, 'id' | 'updatedAt' | 'del
 }
 
 function toReplayScenario({ now, profile, enrollments, sessions, samples }: FileScenario): ReplayScenario {
+  const phoneOffsetMinutes = parseStatedOffset(now) ?? 0
   return {
     now,
+    phoneOffsetMinutes,
     profile,
+    samples,
     enrollments: enrollments.map((enrollment, index) => ({ ...enrollment, ...createRowFields(index), endDate: null })),
     sessions: sessions.map((session, index) => ({
       ...session,
       ...createRowFields(index),
       startedAt: toInstant(Date.parse(session.startedAt)),
-      utcOffsetMinutes: parseUtcOffsetMinutes(applyDefaultOffset(session.startedAt, now)),
+      utcOffsetMinutes: parseStatedOffset(session.startedAt) ?? phoneOffsetMinutes,
       tempF: null,
       source: 'manual',
       note: null,
     })),
-    samples: samples.map(sample => ({ ...sample, startAt: applyDefaultOffset(sample.startAt, now), endAt: applyDefaultOffset(sample.endAt, now) })),
   }
 }
 

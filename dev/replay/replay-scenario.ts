@@ -16,7 +16,6 @@ import { getPeerPercentile } from '@/domain/peers/peer-position'
 import { listWeekRecords } from '@/domain/protocols/week-records'
 import { getReadiness } from '@/domain/readiness/readiness'
 import { getScoredNight } from '@/domain/sleep/sleep-score'
-import { parseUtcOffsetMinutes } from './utc-offsets'
 
 interface ReadinessRow {
   date: DateKey
@@ -64,11 +63,11 @@ function toReportRows({ weekStart, metrics }: Report): ReportRow[] {
 /** Runs the app's domain functions on the sessions and samples that have started by `now`. */
 export function replayScenario(scenario: ReplayScenario): ReplayResult {
   const nowMs = Date.parse(scenario.now)
-  const today = toDateKey(nowMs, parseUtcOffsetMinutes(scenario.now))
+  const today = toDateKey(nowMs, scenario.phoneOffsetMinutes)
   const sessions = scenario.sessions.filter(({ startedAt }) => Date.parse(startedAt) <= nowMs).sort(compareSessions)
   const samples = scenario.samples.filter(({ startAt }) => Date.parse(startAt) <= nowMs)
   const logbook = { profile: scenario.profile, enrollments: scenario.enrollments, sessions }
-  const days = aggregateSamples({ samples, sessions, origin: 'health' })
+  const days = aggregateSamples({ samples, sessions, origin: 'health', getPhoneOffset: () => scenario.phoneOffsetMinutes })
   const dailyMetrics = listDailyMetrics(days)
   return {
     dailyMetrics,

@@ -9,6 +9,7 @@ import { createStore } from 'zustand/vanilla'
 import { mergeImportedDays, removeOrigin } from '@/domain/health/merge-days'
 import { createReadPlan } from '@/domain/health/read-plan'
 import { createHealthCache } from './health/health-cache'
+import { createOffsetTracker } from './health/offset-tracker'
 import { createSessionTracker } from './health/session-tracker'
 import { createSourceReader, getLogbookHistoryRange, INITIAL_READ_STATUS } from './health/source-reader'
 
@@ -49,10 +50,11 @@ function affectsHealthDays(logbook: Logbook, previous: Logbook): boolean {
 export function createHealthStore({ storage, healthSource, ringSource, logbookStore }: HealthStoreOptions): HealthStore {
   const cache = createHealthCache(storage)
   const sessionTracker = createSessionTracker(storage, cache)
+  const offsetTracker = createOffsetTracker(storage)
   const getLogbook = (): Logbook => logbookStore.getState().logbook
 
   return createStore<HealthState>((set, get) => {
-    const shared = { cache, sessionTracker, getLogbook }
+    const shared = { cache, sessionTracker, offsetTracker, getLogbook }
     const healthReader = createSourceReader({ ...shared, origin: 'health', source: healthSource, onStatusChange: status => set({ ...status, days: cache.getDays() }) })
     const ringReader = ringSource && createSourceReader({
       ...shared,
@@ -117,6 +119,7 @@ export function createHealthStore({ storage, healthSource, ringSource, logbookSt
         ringReader?.cancel()
         cache.clear()
         sessionTracker.clear()
+        offsetTracker.clear()
         set({ ...INITIAL_READ_STATUS, ring: null, days: cache.getDays() })
       },
     }

@@ -89,6 +89,10 @@ describe('dates', () => {
     expect(replayWith({ samples: [createSleepSample('2027-01-10T12:30:00Z', '2027-01-10T20:30:00Z')] }).dailyMetrics[0].date).toBe('2027-01-11')
   })
 
+  it.each(['+10', '+1000', ':00.123456+10:00'])('follow an instant that ends in %s', (ending) => {
+    expect(replayWith({ now: `2027-01-11T07:00${ending}` })).toEqual(replayWith())
+  })
+
   it('follow a change of offset during a night', () => {
     const samples = [createSleepSample('2026-03-28T23:00:00+01:00', '2026-03-29T07:00:00+02:00')]
     expect(replayWith({ samples }).dailyMetrics[0]).toMatchObject({ date: '2026-03-29', sleepMinutes: 420 })

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { MS_PER_MINUTE, toInstant } from '@/domain/dates'
+import { getUtcOffsetMinutes, MS_PER_MINUTE, toInstant } from '@/domain/dates'
 import { aggregateSamples } from '@/domain/health/aggregate-samples'
 import { healthDaysSchema } from '@/domain/health/health-days-schema'
 import { HRV_METHODS, SLEEP_STAGES } from '@/domain/health/health-sample'
@@ -43,7 +43,7 @@ function aggregateInSlices(samples, sliceDayCount) {
     const slice = { firstDay, lastDay: firstDay + sliceDayCount - 1 }
     const { startMs, endMs } = getSampleSpan(slice)
     const sliceSamples = samples.filter(({ startAt, endAt }) => Date.parse(startAt) < endMs && Date.parse(endAt) >= startMs)
-    days = applyDayChanges(days, reconcileSlice(days, slice, { samples: sliceSamples, sessions: SESSIONS, origin: 'health' }).changes)
+    days = applyDayChanges(days, reconcileSlice(days, slice, { samples: sliceSamples, sessions: SESSIONS, origin: 'health', getPhoneOffset: getUtcOffsetMinutes }).changes)
   }
   return days
 }

@@ -3,7 +3,9 @@ import type { HealthDays, HealthOrigin, SourceDay } from './health-days'
 import type { HealthSample, HrvMethod } from './health-sample'
 import type { HeartReading, TimeSpan } from './heart-readings'
 import type { NightSpan } from './nights'
+import type { OffsetLookup } from './wall-clock'
 import type { SessionDraft } from '@/domain/logbook/sessions'
+import { getUtcOffsetMinutes } from '@/domain/dates'
 import { getSessionWindow } from '@/domain/logbook/sessions'
 import { groupSamplesBySource } from './group-samples'
 import { hasValues } from './health-days'
@@ -17,6 +19,8 @@ export interface AggregationInput {
   /** Heart samples that start inside one of these are excluded. */
   sessions: readonly SessionDraft[]
   origin: HealthOrigin
+  /** Dates the samples that state no UTC offset; by default in the device's current time zone. */
+  getPhoneOffset?: OffsetLookup
 }
 
 /** One source's nights and heart readings by day number. */
@@ -26,11 +30,11 @@ interface IndexedSource extends Record<HrvMethod | 'rhr', Map<number, HeartReadi
   nights: Map<number, NightSpan>
 }
 
-function indexSource(source: SourceSamples, sortedSessionWindows: readonly TimeSpan[]): IndexedSource {
+function indexSource(source: SourceSamples, sortedSessionWindows: readonly TimeSpan[], getPhoneOffset: OffsetLookup): IndexedSource {
   return {
     sourceId: source.sourceId,
     sourceName: source.sourceName ?? source.sourceId,
-    nights: findNights(source.sleep),
+    nights: findNights(source.sleep, getPhoneOffset),
     sdnn: groupReadingsByDay(source.sdnn, sortedSessionWindows),
     rmssd: groupReadingsByDay(source.rmssd, sortedSessionWindows),
     rhr: groupReadingsByDay(source.rhr, sortedSessionWindows),
@@ -64,9 +68,9 @@ function aggregateDay(sources: readonly IndexedSource[], dayNumber: number, orig
 }
 
 /** Continues `aggregateSamples` from samples that are already grouped. */
-export function aggregateSources(sourceSamples: readonly SourceSamples[], sessions: readonly SessionDraft[], origin: HealthOrigin): HealthDays {
+export function aggregateSources(sourceSamples: readonly SourceSamples[], { sessions, origin, getPhoneOffset }: Required<Omit<AggregationInput, 'samples'>>): HealthDays {
   const sessionWindows = sessions.map(getSessionWindow).sort((left, right) => left.startMs - right.startMs)
-  const sources = sourceSamples.map(source => indexSource(source, sessionWindows))
+  const sources = sourceSamples.map(source => indexSource(source, sessionWindows, getPhoneOffset))
   const dayNumbers = new Set(sources.flatMap(({ nights, sdnn, rmssd, rhr }) => [...nights.keys(), ...sdnn.keys(), ...rmssd.keys(), ...rhr.keys()]))
   const days: HealthDays = {}
   for (const dayNumber of dayNumbers) {
@@ -78,6 +82,6 @@ export function aggregateSources(sourceSamples: readonly SourceSamples[], sessio
 }
 
 /** Reduces raw samples to each source's values per date. Sample order and duplicates have no effect. */
-export function aggregateSamples({ samples, sessions, origin }: AggregationInput): HealthDays {
-  return aggregateSources(groupSamplesBySource(samples), sessions, origin)
+export function aggregateSamples({ samples, sessions, origin, getPhoneOffset = getUtcOffsetMinutes }: AggregationInput): HealthDays {
+  return aggregateSources(groupSamplesBySource(samples, getPhoneOffset), { sessions, origin, getPhoneOffset })
 }

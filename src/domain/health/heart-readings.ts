@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@/domain/dates'
 import { calculateMean } from '@/domain/math'
-import { getDayNumber, toWallClockMs } from './wall-clock'
+import { getDayNumber } from './wall-clock'
 
 export const HRV_LIMITS_MS = { min: 1, max: 500 } as const
 export const RHR_LIMITS_BPM = { min: 25, max: 150 } as const
@@ -14,8 +14,7 @@ export interface TimeSpan {
 
 /** A plausible HRV or resting heart rate sample. */
 export interface HeartReading extends TimeSpan {
-  /** The sample's instant, for its UTC offset. */
-  startAt: string
+  startWallClockMs: number
   value: number
 }
 
@@ -39,7 +38,7 @@ export function groupReadingsByDay(readings: HeartReading[], sortedSessionWindow
     const window = sortedSessionWindows[windowIndex]
     if (isDuplicate || (window && window.startMs <= reading.startMs))
       continue
-    const dayNumber = getDayNumber(toWallClockMs(reading.startAt, reading.startMs))
+    const dayNumber = getDayNumber(reading.startWallClockMs)
     const dayReadings = readingsByDay.get(dayNumber)
     if (dayReadings)
       dayReadings.push(reading)
@@ -57,7 +56,7 @@ export function calculateNightHrv(readingsByDay: ReadonlyMap<number, HeartReadin
   const nightReadings = night ? nearbyReadings.filter(({ startMs }) => startMs >= night.startMs && startMs <= night.endMs) : []
   const readings = nightReadings.length > 0
     ? nightReadings
-    : dayReadings.filter(({ startAt, startMs }) => toWallClockMs(startAt, startMs) <= dayNumber * MS_PER_DAY + MORNING_END_MS)
+    : dayReadings.filter(({ startWallClockMs }) => startWallClockMs <= dayNumber * MS_PER_DAY + MORNING_END_MS)
   return calculateMean(readings.map(({ value }) => value))
 }
 

@@ -1,5 +1,6 @@
 import type { Night } from './health-days'
 import type { SleepStage } from './health-sample'
+import type { OffsetLookup } from './wall-clock'
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/dates'
 import { getDayNumber, toWallClockMs } from './wall-clock'
 
@@ -107,15 +108,15 @@ function summarizeSegments(segments: readonly SleepSegment[], onsetWallClockMs: 
 }
 
 /** Returns the period as a night with the day number on which it ends, or null for a nap. */
-function measurePeriod(period: readonly StageInterval[]): (NightSpan & { dayNumber: number }) | null {
+function measurePeriod(period: readonly StageInterval[], getPhoneOffset: OffsetLookup): (NightSpan & { dayNumber: number }) | null {
   const segments = listSleepSegments(period)
   const first = segments[0]
   const last = segments[segments.length - 1]
   if (!first || !last)
     return null
   // A segment can be shorter than its sample, so each end moves by the part that was cut.
-  const startWallClockMs = toWallClockMs(first.interval.startAt, first.interval.startMs) + first.startMs - first.interval.startMs
-  const endWallClockMs = toWallClockMs(last.interval.endAt, last.interval.endMs) + last.endMs - last.interval.endMs
+  const startWallClockMs = toWallClockMs(first.interval.startAt, first.interval.startMs, getPhoneOffset) + first.startMs - first.interval.startMs
+  const endWallClockMs = toWallClockMs(last.interval.endAt, last.interval.endMs, getPhoneOffset) + last.endMs - last.interval.endMs
   const dayNumber = getDayNumber(endWallClockMs)
   const midnightMs = dayNumber * MS_PER_DAY
   const overlapsNightWindow = endWallClockMs > midnightMs && startWallClockMs < midnightMs + NIGHT_WINDOW_END_MS
@@ -125,10 +126,10 @@ function measurePeriod(period: readonly StageInterval[]): (NightSpan & { dayNumb
 }
 
 /** Returns one source's nights by day number. Every interval has a positive length. Sorts `intervals` in place. */
-export function findNights(intervals: StageInterval[]): Map<number, NightSpan> {
+export function findNights(intervals: StageInterval[], getPhoneOffset: OffsetLookup): Map<number, NightSpan> {
   const nights = new Map<number, NightSpan>()
   for (const period of joinPeriods(intervals)) {
-    const candidate = measurePeriod(period)
+    const candidate = measurePeriod(period, getPhoneOffset)
     if (!candidate)
       continue
     const longest = nights.get(candidate.dayNumber)

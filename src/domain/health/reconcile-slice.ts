@@ -1,8 +1,10 @@
 import type { AggregationInput } from './aggregate-samples'
 import type { SourceSamples } from './group-samples'
 import type { HealthDays, SourceDay } from './health-days'
+import type { TimeSpan } from './heart-readings'
 import type { DayChanges } from './merge-days'
 import type { DayRange } from './read-plan'
+import type { OffsetLookup } from './wall-clock'
 import { MS_PER_DAY } from '@/domain/dates'
 import { aggregateSources } from './aggregate-samples'
 import { groupSamplesBySource } from './group-samples'
@@ -10,8 +12,8 @@ import { hasValues, isSameSource } from './health-days'
 import { MORNING_END_MS } from './heart-readings'
 import { dayNumberToDate, toWallClockMs } from './wall-clock'
 
-const SAMPLE_TYPES = ['sleep', 'sdnn', 'rmssd', 'rhr'] as const
-type SampleType = typeof SAMPLE_TYPES[number]
+const HEART_TYPES = ['sdnn', 'rmssd', 'rhr'] as const
+type SampleType = 'sleep' | typeof HEART_TYPES[number]
 
 /**
  * A missing value can mean that its samples were deleted or excluded, or that they are hidden by a revoked
@@ -30,17 +32,20 @@ function getDeliveredKey(sourceId: string, type: SampleType): string {
   return `${type}/${sourceId}`
 }
 
+function findEarliest<Sample extends TimeSpan>(samples: readonly Sample[]): Sample {
+  return samples.reduce((earliest, sample) => sample.startMs < earliest.startMs ? sample : earliest)
+}
+
 /** Returns the wall-clock start of the first sample by delivered key. */
-function findFirstSampleTimes(sources: readonly SourceSamples[]): Map<string, number> {
+function findFirstSampleTimes(sources: readonly SourceSamples[], getPhoneOffset: OffsetLookup): Map<string, number> {
   const firstTimes = new Map<string, number>()
   for (const source of sources) {
-    for (const type of SAMPLE_TYPES) {
-      const samples: { startAt: string, startMs: number }[] = source[type]
-      if (samples.length === 0)
-        continue
-      const first = samples.reduce((earliest, sample) => sample.startMs < earliest.startMs ? sample : earliest)
-      firstTimes.set(getDeliveredKey(source.sourceId, type), toWallClockMs(first.startAt, first.startMs))
+    if (source.sleep.length > 0) {
+      const { startAt, startMs } = findEarliest(source.sleep)
+      firstTimes.set(getDeliveredKey(source.sourceId, 'sleep'), toWallClockMs(startAt, startMs, getPhoneOffset))
     }
+    for (const type of HEART_TYPES.filter(heartType => source[heartType].length > 0))
+      firstTimes.set(getDeliveredKey(source.sourceId, type), findEarliest(source[type]).startWallClockMs)
   }
   return firstTimes
 }
@@ -57,11 +62,12 @@ function keepHiddenValues(cached: SourceDay, read: SourceDay | undefined, isVisi
   }
 }
 
-/** Returns how the dates of `slice` in `cachedDays` change after a read that delivered `samples`. */
-export function reconcileSlice(cachedDays: HealthDays, slice: DayRange, { samples, sessions, origin }: AggregationInput): SliceResult {
-  const sources = groupSamplesBySource(samples)
-  const firstSampleTimes = findFirstSampleTimes(sources)
-  const readDays = aggregateSources(sources, sessions, origin)
+/** Returns how the dates of `slice` in `cachedDays` change after a read that delivered `input.samples`. */
+export function reconcileSlice(cachedDays: HealthDays, slice: DayRange, input: Required<AggregationInput>): SliceResult {
+  const { samples, origin, getPhoneOffset } = input
+  const sources = groupSamplesBySource(samples, getPhoneOffset)
+  const firstSampleTimes = findFirstSampleTimes(sources, getPhoneOffset)
+  const readDays = aggregateSources(sources, input)
   const changes: DayChanges = {}
   for (let dayNumber = slice.firstDay; dayNumber <= slice.lastDay; dayNumber += 1) {
     const date = dayNumberToDate(dayNumber)

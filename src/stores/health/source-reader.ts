@@ -1,4 +1,5 @@
 import type { HealthCache } from './health-cache'
+import type { OffsetTracker } from './offset-tracker'
 import type { SessionTracker } from './session-tracker'
 import type { HealthOrigin } from '@/domain/health/health-days'
 import type { HealthSample } from '@/domain/health/health-sample'
@@ -49,6 +50,7 @@ interface ReaderOptions {
   source: HealthSource
   cache: HealthCache
   sessionTracker: SessionTracker
+  offsetTracker: OffsetTracker
   getLogbook: () => Logbook
   /** Also called after every change to the cache. */
   onStatusChange: (status: Partial<ReadStatus>) => void
@@ -78,7 +80,7 @@ function updatePlan({ origin, cache, sessionTracker, getLogbook }: ReaderOptions
 }
 
 function saveSlice(options: ReaderOptions, slice: DayRange, samples: HealthSample[]): void {
-  const { origin, cache, getLogbook, onStatusChange } = options
+  const { origin, cache, offsetTracker, getLogbook, onStatusChange } = options
   // Sessions can change during the read, and the tracker must account for those that the slice is computed with.
   const plan = updatePlan(options, new Set())
   const sessions = selectSessionsBetween(
@@ -86,7 +88,7 @@ function saveSlice(options: ReaderOptions, slice: DayRange, samples: HealthSampl
     addDays(dayNumberToDate(slice.firstDay), -SESSION_MARGIN_DAY_COUNT),
     addDays(dayNumberToDate(slice.lastDay), SESSION_MARGIN_DAY_COUNT),
   )
-  const { changes, deliveredKeys } = reconcileSlice(cache.getDays(), slice, { samples, sessions, origin })
+  const { changes, deliveredKeys } = reconcileSlice(cache.getDays(), slice, { samples, sessions, origin, getPhoneOffset: offsetTracker.recordOffsets() })
   cache.saveChanges(changes, { ...cache.getPlans(), [origin]: completeSlice(plan, slice, deliveredKeys) })
   onStatusChange(coversRecentDays(plan, slice) ? { failure: null, isEmpty: deliveredKeys.length === 0 } : { failure: null })
 }

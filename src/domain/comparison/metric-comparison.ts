@@ -12,7 +12,7 @@ import { listValuesBefore, RECENT_DAY_COUNT, selectColumn } from './series-colum
 import { listComparedValues } from './timeline'
 import { EMPTY_GROUPS } from './week-groups'
 
-export const TREND_WEEK_COUNT = 8
+const TREND_WEEK_COUNT = 8
 
 /** One week of the chart. `mean` covers the week's compared days and is null when they have no value. */
 export interface TrendPoint extends ComparedWeek {
@@ -53,7 +53,7 @@ function listTrendPoints(column: SeriesColumn, weeks: readonly ComparedWeek[]): 
 export function compareMetric(timeline: Timeline, metric: Metric, profile: PeerProfile | null): MetricComparison {
   const { weeks, dayCount, endDate } = timeline
   const column = selectColumn(timeline.columns[metric], dayCount)
-  const groups = column?.groupsByWeekCount[weeks.length] ?? EMPTY_GROUPS
+  const groups = column?.getGroups(weeks.length) ?? EMPTY_GROUPS
   const label = getConfidenceLabel(groups)
   return {
     metric,

@@ -80,7 +80,7 @@ export function findWeekReport({ logbook, days, today }: ReportInput, weekStart:
 }
 
 function summarizeWeek({ columns }: Timeline, week: ComparedWeek, weekIndex: number): WeekSummary {
-  const getGroups = (metric: Metric): WeekGroups => selectColumn(columns[metric], getWeekEndIndex(weekIndex))?.groupsByWeekCount[weekIndex + 1] ?? EMPTY_GROUPS
+  const getGroups = (metric: Metric): WeekGroups => selectColumn(columns[metric], getWeekEndIndex(weekIndex))?.getGroups(weekIndex + 1) ?? EMPTY_GROUPS
   const groups = { hrv: getGroups('hrv'), rhr: getGroups('rhr'), sleep: getGroups('sleep') }
   return { ...week, groups, labels: { hrv: getConfidenceLabel(groups.hrv), rhr: getConfidenceLabel(groups.rhr), sleep: getConfidenceLabel(groups.sleep) } }
 }

@@ -41,7 +41,7 @@ function createColumn(source: MetricSource, isPreferred: boolean, values: (numbe
 /** Returns the heart values of each source, in an order that does not depend on the order of `sourceDaysByIndex`. */
 function readSourceHistories(sourceDaysByIndex: readonly (readonly SourceDay[])[]): SourceHistory[] {
   const historiesByOrigin: Record<HealthOrigin, Map<string, SourceHistory>> = { health: new Map(), ring: new Map() }
-  const createValues = (): (number | null)[] => Array.from<number | null>({ length: sourceDaysByIndex.length }).fill(null)
+  const createValues = (): (number | null)[] => sourceDaysByIndex.map(() => null)
   sourceDaysByIndex.forEach((sourceDays, index) => {
     for (const { origin, sourceId, sourceName, sdnnMs, rmssdMs, rhr } of sourceDays) {
       let history = historiesByOrigin[origin].get(sourceId)

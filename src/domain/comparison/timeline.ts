@@ -9,8 +9,8 @@ import { listValuesBefore, readSeriesColumns, RECENT_DAY_COUNT } from './series-
 import { addWeek, EMPTY_GROUPS } from './week-groups'
 
 export interface ComparedColumn extends SeriesColumn {
-  /** `groupsByWeekCount[n]` covers the first `n` weeks, so each week's report costs one step, not one pass. */
-  groupsByWeekCount: WeekGroups[]
+  /** Returns the groups of the first `weekCount` weeks. Each week is added once, and only when a report needs it. */
+  getGroups: (weekCount: number) => WeekGroups
 }
 
 /** Finished weeks with the health values of `dayCount` days, which start 28 days before the first week. */
@@ -30,18 +30,24 @@ export function listComparedValues(column: SeriesColumn, week: ComparedWeek, wee
   return listValuesBefore(column, getWeekEndIndex(weekIndex), week.comparedDayCount)
 }
 
-function accumulateWeeks(column: SeriesColumn, weeks: readonly ComparedWeek[]): ComparedColumn {
+function createComparedColumn(column: SeriesColumn, weeks: readonly ComparedWeek[]): ComparedColumn {
   const groupsByWeekCount = [EMPTY_GROUPS]
-  weeks.forEach((week, weekIndex) => {
-    groupsByWeekCount.push(addWeek(groupsByWeekCount[weekIndex]!, week, listComparedValues(column, week, weekIndex)))
-  })
-  return { ...column, groupsByWeekCount }
+
+  function getGroups(weekCount: number): WeekGroups {
+    for (let weekIndex = groupsByWeekCount.length - 1; weekIndex < weekCount; weekIndex++) {
+      const week = weeks[weekIndex]!
+      groupsByWeekCount.push(addWeek(groupsByWeekCount[weekIndex]!, week, listComparedValues(column, week, weekIndex)))
+    }
+    return groupsByWeekCount[weekCount]!
+  }
+
+  return { ...column, getGroups }
 }
 
 /** `endDate` is on or after the Sunday of the last of `weeks`. */
 export function createTimeline(weeks: readonly ComparedWeek[], days: HealthDays, endDate: DateKey): Timeline {
   const dates = listDates(addDays(weeks[0]?.weekStart ?? endDate, -RECENT_DAY_COUNT), endDate)
   const { hrv, rhr, sleep } = readSeriesColumns(days, dates)
-  const accumulate = (columns: SeriesColumn[]): ComparedColumn[] => columns.map(column => accumulateWeeks(column, weeks))
-  return { weeks, endDate, dayCount: dates.length, columns: { hrv: accumulate(hrv), rhr: accumulate(rhr), sleep: accumulate(sleep) } }
+  const toComparedColumns = (columns: SeriesColumn[]): ComparedColumn[] => columns.map(column => createComparedColumn(column, weeks))
+  return { weeks, endDate, dayCount: dates.length, columns: { hrv: toComparedColumns(hrv), rhr: toComparedColumns(rhr), sleep: toComparedColumns(sleep) } }
 }

@@ -23,17 +23,10 @@ export interface SeriesValue {
   value: number
 }
 
-export type SleepSourceDay = SourceDay & { night: Night }
+type SleepSourceDay = SourceDay & { night: Night }
 
 /** A night competes with the longest one when it has at least this percentage of its time asleep. */
 const COMPETING_NIGHT_PERCENT = 80
-const HRV_METHODS_BY_PREFERENCE: readonly HrvMethod[] = ['rmssd', 'sdnn']
-const NO_METHOD = [null] as const
-
-/** Returns a string that is equal for equal series. */
-export function getSeriesKey({ metric, origin, method, sourceId }: Series): string {
-  return `${metric}/${origin}/${method}/${sourceId}`
-}
 
 /** Returns the name to show for a series, such as "Apple Watch (SDNN)". */
 export function getSeriesName({ sourceName, method }: Series): string {
@@ -54,23 +47,6 @@ export function getSeriesValue(days: HealthDays, date: DateKey, series: Series):
   return sourceDay ? getSourceValue(sourceDay, series.metric, series.method) : null
 }
 
-function listSourceValues(sourceDays: readonly SourceDay[], metric: Metric): SeriesValue[] {
-  const values: SeriesValue[] = []
-  for (const sourceDay of sourceDays) {
-    for (const method of metric === 'hrv' ? HRV_METHODS_BY_PREFERENCE : NO_METHOD) {
-      const value = getSourceValue(sourceDay, metric, method)
-      if (value !== null)
-        values.push({ series: { metric, origin: sourceDay.origin, sourceId: sourceDay.sourceId, sourceName: sourceDay.sourceName, method }, value })
-    }
-  }
-  return values
-}
-
-/** Lists the value of every series of `metric` on `date`. */
-export function listSeriesValues(days: HealthDays, date: DateKey, metric: Metric): SeriesValue[] {
-  return listSourceValues(days[date] ?? [], metric)
-}
-
 /** Returns the candidates from `origin`, or all of them when there is none. */
 function preferOrigin<Candidate extends SourceDay>(candidates: Candidate[], origin: HealthOrigin): Candidate[] {
   const preferred = candidates.filter(candidate => candidate.origin === origin)
@@ -79,7 +55,20 @@ function preferOrigin<Candidate extends SourceDay>(candidates: Candidate[], orig
 
 /** Returns the candidate with the highest rank. The lowest `sourceId` breaks a tie, so order has no effect. */
 function findHighestRanked<Candidate extends SourceDay>(candidates: Candidate[], getRank: (candidate: Candidate) => number): Candidate | undefined {
-  return candidates.sort((left, right) => getRank(right) - getRank(left) || (left.sourceId < right.sourceId ? -1 : 1))[0]
+  let best: Candidate | undefined
+  for (const candidate of candidates) {
+    if (!best || getRank(candidate) > getRank(best) || (getRank(candidate) === getRank(best) && candidate.sourceId < best.sourceId))
+      best = candidate
+  }
+  return best
+}
+
+function getSleepMinutes({ night }: SleepSourceDay): number {
+  return night.sleepMinutes
+}
+
+function hasStages({ night }: SleepSourceDay): boolean {
+  return night.deepMinutes !== null
 }
 
 /** Picks one source's night: the ring's, else of those near the longest one with stages, else the longest. */
@@ -88,9 +77,11 @@ export function selectSleepSource(sourceDays: readonly SourceDay[]): SleepSource
   if (withNight.length <= 1)
     return withNight[0]
   const candidates = preferOrigin(withNight, 'ring')
-  const longestMinutes = Math.max(...candidates.map(({ night }) => night.sleepMinutes))
-  const staged = candidates.filter(({ night }) => night.deepMinutes !== null && night.sleepMinutes * 100 >= longestMinutes * COMPETING_NIGHT_PERCENT)
-  return findHighestRanked(staged.length > 0 ? staged : candidates, ({ night }) => night.sleepMinutes)
+  const longest = findHighestRanked(candidates, getSleepMinutes)!
+  if (hasStages(longest))
+    return longest
+  const staged = candidates.filter(candidate => hasStages(candidate) && getSleepMinutes(candidate) * 100 >= getSleepMinutes(longest) * COMPETING_NIGHT_PERCENT)
+  return findHighestRanked(staged, getSleepMinutes) ?? longest
 }
 
 function selectHrvSource(sourceDays: readonly SourceDay[]): SourceDay | undefined {
@@ -107,10 +98,16 @@ function selectRhrSource(sourceDays: readonly SourceDay[]): SourceDay | undefine
 
 const SOURCE_SELECTORS = { hrv: selectHrvSource, rhr: selectRhrSource, sleep: selectSleepSource } as const
 
-/** Returns the value of `metric` that represents `date`, with its series. */
+/** Returns the value of `metric` that represents `date`, with its series. Within a source, RMSSD wins over SDNN. */
 export function getWinningValue(days: HealthDays, date: DateKey, metric: Metric): SeriesValue | null {
   const sourceDay = SOURCE_SELECTORS[metric](days[date] ?? [])
-  return sourceDay ? listSourceValues([sourceDay], metric)[0] ?? null : null
+  if (!sourceDay)
+    return null
+  const { origin, sourceId, sourceName, rmssdMs } = sourceDay
+  const hrvMethod = rmssdMs === null ? 'sdnn' : 'rmssd'
+  const method = metric === 'hrv' ? hrvMethod : null
+  // Each selector returns only a source that has the metric.
+  return { series: { metric, origin, sourceId, sourceName, method }, value: getSourceValue(sourceDay, metric, method)! }
 }
 
 /** Returns the night that represents `date`. */

@@ -66,7 +66,7 @@ function judgeInputs({ hrv, sleep, rhr }: ReadinessInputs): Record<Metric, Readi
 }
 
 /** Returns the most cautious of the factors' calls. Banked minutes can lower a call but cannot give one alone. */
-export function decideCall(inputs: ReadinessInputs, isTargetBanked: boolean): Pick<Readiness, 'call' | 'decidingFactors'> {
+function decideCall(inputs: ReadinessInputs, isTargetBanked: boolean): Pick<Readiness, 'call' | 'decidingFactors'> {
   const inputCalls = judgeInputs(inputs)
   const hasUsableInput = Object.values(inputCalls).some(call => call !== null)
   const factorCalls = { ...inputCalls, banked: hasUsableInput && isTargetBanked ? 'go_gentle' : null }

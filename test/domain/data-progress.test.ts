@@ -30,6 +30,6 @@ describe('describeDataProgress', () => {
   })
 
   it('has no day counts without health data', () => {
-    expect(describeWeeks([createTargetWeek()])).toMatchObject({ title: 'No health data to compare yet.', dayCounts: null, missingMetricsNote: null })
+    expect(describeWeeks([createTargetWeek()])).toMatchObject({ title: 'No health data yet.', dayCounts: null, missingMetricsNote: null })
   })
 })

@@ -9,7 +9,7 @@ import { Glow } from '@/components/ui/glow'
 import { Icon } from '@/components/ui/icon'
 import { Column, Divider, Row } from '@/components/ui/layout'
 import { LoadingView } from '@/components/ui/state-view'
-import { MIN_DAY_COUNT } from '@/domain/comparison/confidence'
+import { countRequiredDays, MIN_DAY_COUNT } from '@/domain/comparison/confidence'
 import { describeHeadline } from '@/domain/comparison/headline-text'
 import { METRIC_NAMES } from '@/domain/comparison/metric-text'
 import { formatCount } from '@/domain/plural'
@@ -19,11 +19,11 @@ import { getConfidenceBadge, METRIC_STYLES } from './metric-styles'
 import { openReport, SO_FAR_PARAMETER } from './report-link'
 
 function summarizeMetric(comparison: MetricComparison): string {
-  const { source, label, weekCheck, targetN, offN } = comparison
+  const { source, label, weekCheck } = comparison
   if (!source)
     return 'No readings'
   if (label === 'needs_data')
-    return `${Math.min(targetN, MIN_DAY_COUNT) + Math.min(offN, MIN_DAY_COUNT)} of ${2 * MIN_DAY_COUNT} days needed`
+    return `${countRequiredDays(comparison)} of ${2 * MIN_DAY_COUNT} days needed`
   const { size, outcome } = describeDifference(comparison)
   if (size === null)
     return 'About the same'

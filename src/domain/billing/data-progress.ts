@@ -1,6 +1,6 @@
 import type { MetricComparison } from '@/domain/comparison/metric-comparison'
 import type { Report } from '@/domain/comparison/report'
-import { MIN_DAY_COUNT } from '@/domain/comparison/confidence'
+import { countRequiredDays } from '@/domain/comparison/confidence'
 import { describeHeadline } from '@/domain/comparison/headline-text'
 import { formatMetricList } from '@/domain/comparison/metric-text'
 import { formatCount } from '@/domain/plural'
@@ -12,10 +12,6 @@ export interface DataProgress {
   missingMetricsNote: string | null
   /** The day counts of the metric that is closest to a comparison; null without health data. */
   dayCounts: Pick<MetricComparison, 'targetN' | 'offN'> | null
-}
-
-function countRequiredDays({ targetN, offN }: MetricComparison): number {
-  return Math.min(targetN, MIN_DAY_COUNT) + Math.min(offN, MIN_DAY_COUNT)
 }
 
 function formatMetrics(comparisons: readonly MetricComparison[]): string {

@@ -11,6 +11,11 @@ export const MIN_DAY_COUNT = 14
 export const SIGNIFICANCE_LEVEL = 0.05
 const STANDARD_ERROR_THRESHOLD = 1.96
 
+/** Counts the days that a comparison has of the `2 * MIN_DAY_COUNT` that it needs. */
+export function countRequiredDays({ targetN, offN }: { targetN: number, offN: number }): number {
+  return Math.min(targetN, MIN_DAY_COUNT) + Math.min(offN, MIN_DAY_COUNT)
+}
+
 /** Returns the target mean minus the off mean, or null when a side has no value. */
 export function calculateEffect({ target, off }: WeekGroups): number | null {
   return target.days.count === 0 || off.days.count === 0 ? null : calculateMeanDifference(target.days, off.days)

@@ -50,6 +50,7 @@ describe('headline', () => {
   it.each([
     ['no_health_data', [createTargetWeek(), createOffWeek()]],
     ['never_missed', [createTargetWeek({ hrv: 50 }), createTargetWeek({ hrv: 50 })]],
+    ['no_off_week', [createTargetWeek({ hrv: 50 }), { sessionDays: [], hrv: 50 }]],
     ['no_target_week', [createOffWeek({ hrv: 50 })]],
     ['too_few_days', createAlternatingWeeks('hrv', [60], [50])],
   ])('names the shortage %s', (shortage, weeks) => {

@@ -29,6 +29,10 @@ const SHORTAGE_TEXTS: Record<DataShortage, HeadlineText> = {
     title: 'Every week so far is on target.',
     detail: 'That leaves no off weeks to compare with. There’s no need to skip one: if life gets in the way, those weeks will fill in the other side.',
   },
+  no_off_week: {
+    title: 'No off weeks to compare yet.',
+    detail: 'Every week with a session was on target, and weeks with none aren’t compared. There’s no need to cut a week short: if life gets in the way, it will fill in the other side.',
+  },
   no_target_week: {
     title: 'No target weeks to compare yet.',
     detail: 'The comparison starts once you have weeks on both sides. If this protocol doesn’t fit your life, you can pick another in Settings.',
@@ -57,7 +61,7 @@ function describeUnconfirmed({ kind, metrics }: Extract<Headline, { metrics: Met
     case 'early_sign':
       return {
         title: 'An early sign, but it could still be chance.',
-        detail: `The gap in ${names} holds week by week, but only just. A gap like that often turns up by luck, so it isn’t a finding yet.`,
+        detail: `The gap in ${names} holds week by week, but not clearly enough to rule out luck, so it isn’t a finding yet.`,
       }
     case 'change_over_time':
       return {

@@ -10,7 +10,7 @@ export interface Finding {
 }
 
 /** Why no metric has enough days on both sides. */
-export type DataShortage = 'no_health_data' | 'no_finished_week' | 'never_missed' | 'no_target_week' | 'too_few_days'
+export type DataShortage = 'no_health_data' | 'no_finished_week' | 'never_missed' | 'no_off_week' | 'no_target_week' | 'too_few_days'
 
 /** What a report leads with. Only `difference` claims that target and off weeks differ. */
 export type Headline
@@ -32,7 +32,9 @@ function getDataShortage(comparisons: readonly MetricComparison[], weekCounts: W
     return 'no_finished_week'
   if (weekCounts.onTarget === weekCounts.finished)
     return 'never_missed'
-  return weekCounts.onTarget === 0 ? 'no_target_week' : 'too_few_days'
+  if (weekCounts.onTarget === 0)
+    return 'no_target_week'
+  return weekCounts.offTarget === 0 ? 'no_off_week' : 'too_few_days'
 }
 
 /**

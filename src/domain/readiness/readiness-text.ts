@@ -1,5 +1,7 @@
 import type { Readiness, ReadinessCall, ReadinessFactor } from './readiness'
+import { formatList } from '@/domain/comparison/metric-text'
 import { getInputTrend } from './input-trend'
+import { READINESS_LIMITS } from './readiness'
 
 export const CALL_LABELS: Record<ReadinessCall, string> = { go_hot: 'Go hot', go_gentle: 'Go gentle', skip: 'Skip' }
 
@@ -11,8 +13,6 @@ export const CALL_ADVICE: Record<ReadinessCall, string> = {
 
 const SHORT_NIGHT_MINUTES = 6 * 60
 const GOOD_SLEEP_SCORE = 80
-/** Day-to-day variation of resting heart rate that is not worth a mention. */
-const STEADY_RHR_RISE_BPM = 2
 
 function isShortNight({ lastNight }: Readiness): boolean {
   return lastNight !== null && lastNight.night.sleepMinutes < SHORT_NIGHT_MINUTES
@@ -27,6 +27,11 @@ const CAUTION_CLAUSES: Record<ReadinessFactor, (readiness: Readiness) => string>
   banked: ({ bankedMinutes7d }) => `you have already banked ${bankedMinutes7d} hot minutes in the last 7 days`,
 }
 
+function describeAcceptableRhr(deltaBpm: number): string {
+  const isRaised = getInputTrend('rhr', deltaBpm).direction === 'above'
+  return `your resting heart rate is ${isRaised ? `within ${READINESS_LIMITS.rhrRiseBpm.skip} bpm of your usual week` : 'not raised'}`
+}
+
 /** Resting heart rate is named only in the absence of HRV, which keeps the sentence short. */
 function listGoHotClauses(readiness: Readiness): string[] {
   const { decidingFactors, inputs } = readiness
@@ -34,21 +39,17 @@ function listGoHotClauses(readiness: Readiness): string[] {
   if (decidingFactors.includes('hrv'))
     clauses.push(`your HRV is ${getInputTrend('hrv', inputs.hrv!.delta!).direction === 'above' ? 'above' : 'close to'} your usual week`)
   else if (decidingFactors.includes('rhr'))
-    clauses.push(`your resting heart rate is ${inputs.rhr!.delta! > STEADY_RHR_RISE_BPM ? 'only a little' : 'not'} raised`)
+    clauses.push(describeAcceptableRhr(inputs.rhr!.delta!))
   if (inputs.sleep)
     clauses.push(inputs.sleep.value >= GOOD_SLEEP_SCORE && !isShortNight(readiness) ? 'you slept well' : `your sleep score is ${inputs.sleep.value}`)
   return clauses
 }
 
-function joinClauses(clauses: string[]): string {
-  return clauses.length <= 2 ? clauses.join(' and ') : `${clauses.slice(0, -1).join(', ')} and ${clauses.at(-1)}`
-}
-
 function describeFactors(readiness: Readiness): string {
   const shortNightClauses = isShortNight(readiness) ? ['last night was short'] : []
   if (readiness.call === 'go_hot')
-    return [joinClauses(listGoHotClauses(readiness)), ...shortNightClauses].join(', but ')
-  return joinClauses([...readiness.decidingFactors.map(factor => CAUTION_CLAUSES[factor](readiness)), ...shortNightClauses])
+    return [formatList(listGoHotClauses(readiness)), ...shortNightClauses].join(', but ')
+  return formatList([...readiness.decidingFactors.map(factor => CAUTION_CLAUSES[factor](readiness)), ...shortNightClauses])
 }
 
 /** Returns one sentence that names what decided the call, or null when no call is given. */

@@ -57,6 +57,16 @@ describe('importing while signed in', () => {
     expect([phone.rows.sessions, (await readBackup()).sessions]).toEqual([[], []])
   })
 
+  it('restores a setup that an earlier import replaced', async () => {
+    const userData = exportData()
+    for (const file of [createUserData({ sessions: [] }), userData]) {
+      jest.advanceTimersByTime(60_000)
+      importData(file)
+      await phone.account.syncNow()
+    }
+    expect((await readBackup()).enrollments.map(row => row.id)).toEqual(userData.enrollments.map(row => row.id))
+  })
+
   it('keeps the enrollment that has replaced the one in the file', async () => {
     const userData = exportData()
     phone.actions.startEnrollment(SOBERG)

@@ -47,7 +47,7 @@ export function MetricCard({ comparison, hasOtherMetrics }: { comparison: Metric
   const { metric, source } = comparison
   const { noun } = METRIC_NAMES[metric]
   const missingText = hasOtherMetrics
-    ? `Your wearable hasn’t written ${noun} to your phone’s health app. Some never do. If yours does, check that Afterheat is allowed to read it.`
+    ? `Your wearable hasn’t written ${noun} to your phone’s health app in this period. Some never do. If yours does, check that Afterheat is allowed to read it.`
     : `No ${noun} readings yet.`
   return (
     <Card>

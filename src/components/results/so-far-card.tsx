@@ -23,7 +23,7 @@ function summarizeMetric(comparison: MetricComparison): string {
   if (!source)
     return 'No readings'
   if (label === 'needs_data')
-    return `${countRequiredDays(comparison)} of ${2 * MIN_DAY_COUNT} days needed`
+    return `${countRequiredDays(comparison)} of the ${2 * MIN_DAY_COUNT} days needed`
   const { size, outcome } = describeDifference(comparison)
   if (size === null)
     return 'About the same'

@@ -32,7 +32,7 @@ export function PickerRow<Value extends string>({ options, value, onChange, ...l
     return (
       <>
         <ListRow {...label} value={options.find(option => option.value === value)?.label} onPress={() => setIsWheelOpen(true)} />
-        <Sheet isVisible={isWheelOpen} title={label.title} onClose={() => setIsWheelOpen(false)}>
+        <Sheet isVisible={isWheelOpen} title={`Choose ${label.title.toLowerCase()}`} onClose={() => setIsWheelOpen(false)}>
           <Picker {...pickerProps} itemStyle={{ color: colors.text }}>{items}</Picker>
           <Button title="Done" onPress={() => setIsWheelOpen(false)} />
         </Sheet>

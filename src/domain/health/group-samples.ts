@@ -14,7 +14,7 @@ export interface SourceSamples extends Record<HrvMethod | 'rhr', HeartReading[]>
 
 /** HealthKit gives every paired watch its own id under this one, and a new watch continues the old one's series. */
 const APPLE_SOURCE_ID = 'com.apple.health'
-/** Replaces device names such as "Anna's Apple Watch", which differ between the merged sources. */
+/** Replaces the device names, which include the owner's name and differ between the merged sources. */
 const APPLE_SOURCE_NAME = 'Apple Watch'
 
 function addSample(source: SourceSamples, sample: HealthSample, getPhoneOffset: OffsetLookup): void {

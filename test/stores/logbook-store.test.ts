@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { listWeekRecords } from '@/domain/protocols/week-records'
+import { listUnreadableDocuments } from '@/stores/document-storage'
 import { createLogbookStore } from '@/stores/logbook-store'
 import { createEnrollment, createLogbook, createSession } from '../factories/records'
 import { createMemoryStorage } from '../fakes/memory-storage'
@@ -25,6 +26,12 @@ describe('sessions', () => {
     const { storage, actions, getLogbook } = openStore()
     actions.saveSession(randomUUID(), createSession('2027-01-12T18:00'))
     expect(createLogbookStore({ storage, createId: randomUUID }).getState().logbook).toEqual(getLogbook())
+  })
+
+  it('are validated at start', () => {
+    const { storage } = openStore(createLogbook({ sessions: [{ ...SESSION, hotMinutes: 61 }] }))
+    createLogbookStore({ storage, createId: randomUUID })
+    expect(listUnreadableDocuments(storage)).toHaveLength(1)
   })
 
   it('stay sorted by start time', () => {

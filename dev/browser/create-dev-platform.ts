@@ -5,12 +5,12 @@ import { devOptionsSchema } from '../dev-options'
 import { createBrowserAlarmPlayer } from '../fakes/browser-alarm-player'
 import { createBrowserFileExchange } from '../fakes/browser-file-exchange'
 import { createDevNotifier } from '../fakes/dev-notifier'
+import { addPreviewStyles } from './add-preview-styles'
 import { BrowserDateTimeInput } from './browser-date-time-input'
 import { renderBrowserStackHeader } from './browser-stack-header'
 import { BrowserTabNavigator } from './browser-tab-navigator'
 import { ignoreTransformOriginWarning } from './ignore-transform-origin-warning'
 import { reportFontScale } from './report-font-scale'
-import { styleSwitches } from './style-switches'
 
 const OPTIONS_KEY = 'dev-options'
 
@@ -29,7 +29,7 @@ function setDocumentTheme(theme: ThemePreference): void {
 export function createDevPlatform(): DevPlatform {
   ignoreTransformOriginWarning()
   reportFontScale()
-  styleSwitches()
+  addPreviewStyles()
   const options = readOptions()
   return {
     options,

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { openApp, test } from '../helpers/browser'
+import { getVisibleText, openApp, test } from '../helpers/browser'
 
 /** About seven screens of rows; ten years have 2,500 sessions and 520 reports. */
 const MAX_MOUNTED_ROWS = 100
@@ -11,5 +11,15 @@ for (const path of ['/log', '/results']) {
     await expect(rows.nth(10)).toBeAttached()
     await page.clock.runFor(10_000)
     expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROWS)
+  })
+
+  test(`${path} has no space between its cells, which would disable virtualization`, async ({ page }) => {
+    await openApp(page, { scenario: 'effect', path })
+    await expect(getVisibleText(page, 'Dec 28 – Jan 3')).toBeVisible()
+    const spaces = await page.getByRole('heading').first().evaluate((title) => {
+      const cells = [...title.closest('[tabindex="0"]').firstElementChild.children].map(cell => cell.getBoundingClientRect())
+      return cells.slice(1).map((cell, index) => Math.abs(Math.round(cell.top - cells[index].bottom)))
+    })
+    expect(new Set(spaces)).toEqual(new Set([0]))
   })
 }

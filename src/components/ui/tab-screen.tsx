@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import type { FlatListProps } from 'react-native'
-import { FlatList, RefreshControl, ScrollView, View } from 'react-native'
+import { FlatList, RefreshControl, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from '@/hooks/use-theme'
+import { spacing } from '@/theme'
 import { AppText } from './app-text'
 import { Column, Row } from './layout'
 import { OfflineBanner } from './offline-banner'
@@ -47,6 +48,19 @@ function TabFrame({ children }: PropsWithChildren): ReactNode {
   )
 }
 
+// A list cannot use `gap`: when the edge of its render window falls between two cells, it mounts every row.
+// A separator is measured as part of its cell.
+const styles = StyleSheet.create({
+  listContent: { gap: 0 },
+  separator: { height: spacing.lg },
+  listHeader: { paddingBottom: spacing.lg },
+  listFooter: { paddingTop: spacing.lg },
+})
+
+function ItemSeparator(): ReactNode {
+  return <View style={styles.separator} />
+}
+
 // On iOS the tab bar floats over the content, and the automatic inset keeps the last row clear of it.
 const scrollProps = { tabIndex: 0, contentInsetAdjustmentBehavior: 'automatic', contentContainerStyle: screenStyles.content } as const
 
@@ -69,6 +83,10 @@ export function TabListScreen<Item>({ title, eyebrow, action, children, ...listP
     <TabFrame>
       <FlatList
         {...scrollProps}
+        contentContainerStyle={[screenStyles.content, styles.listContent]}
+        ItemSeparatorComponent={ItemSeparator}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponentStyle={listProps.data?.length ? styles.listFooter : undefined}
         windowSize={7}
         maxToRenderPerBatch={4}
         ListHeaderComponent={(

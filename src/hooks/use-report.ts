@@ -1,4 +1,6 @@
 import type { Report, ReportInput } from '@/domain/comparison/report'
+import type { HealthDays } from '@/domain/health/health-days'
+import { useState } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { getReportSoFar } from '@/domain/comparison/report'
 import { useFocusedValue } from './use-focused-value'
@@ -6,10 +8,20 @@ import { useHealth } from './use-health'
 import { useLogbook } from './use-logbook'
 import { useToday } from './use-today'
 
+/** Keeps its value during a read of history, so that reports are derived once at its end, not after every slice. */
+function useStableDays(): HealthDays {
+  const days = useHealth(state => state.days)
+  const isReadingHistory = useHealth(state => state.progress !== null)
+  const [stableDays, setStableDays] = useState(days)
+  if (!isReadingHistory && stableDays !== days)
+    setStableDays(days)
+  return stableDays
+}
+
 /** Null until the screen is first focused. */
 export function useReportInput(): ReportInput | null {
   const logbook = useLogbook(useShallow(({ logbook: { profile, enrollments, sessions } }) => ({ profile, enrollments, sessions })))
-  const days = useHealth(state => state.days)
+  const days = useStableDays()
   const today = useToday()
   return useFocusedValue({ logbook, days, today })
 }

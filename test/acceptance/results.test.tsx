@@ -3,6 +3,7 @@ import type { WeekFixture } from '../factories/report-input'
 import type { RenderAppOptions } from '../helpers/render-app'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createAlternatingWeeks, createOffWeek, createReportInput, createReportSamples, createTargetWeek, getDate } from '../factories/report-input'
+import { createFakeHealthSource } from '../fakes/fake-health-source'
 import { renderApp } from '../helpers/render-app'
 import { advanceTime, openTab, press } from '../helpers/user-actions'
 
@@ -185,5 +186,31 @@ describe('deep links', () => {
   it('open the evidence screen for an unpaid user', async () => {
     await renderWeeks(THIN_WEEKS, { url: '/evidence', isSubscribed: false })
     expect(screen.getByText('How your report works')).toBeOnTheScreen()
+  })
+})
+
+describe('during a read of history', () => {
+  /** Delivers the newest slice, then waits in the second read until the returned function is called. */
+  async function renderPausedRead() {
+    const healthSource = createFakeHealthSource({ samples: createReportSamples(EFFECT_WEEKS) })
+    const { readSamples } = healthSource
+    let resumeRead
+    const resumed = new Promise((resolve) => {
+      resumeRead = resolve
+    })
+    healthSource.readSamples = range => healthSource.readRanges.length === 0 ? readSamples(range) : resumed.then(() => readSamples(range))
+    await renderWeeks(EFFECT_WEEKS, { url: '/results', services: { healthSource } })
+    return resumeRead
+  }
+
+  it('shows no result from the first slices', async () => {
+    await renderPausedRead()
+    expect(screen.getByText('Reading your health data…')).toBeOnTheScreen()
+  })
+
+  it('shows the result when the read ends', async () => {
+    const resumeRead = await renderPausedRead()
+    resumeRead()
+    expect(await screen.findByText(/^Your HRV runs higher/)).toBeOnTheScreen()
   })
 })

@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test'
-import { getVisibleText, openApp, test } from '../helpers/browser'
+import { clickTab, getVisibleText, openApp, test } from '../helpers/browser'
 
 /** About seven screens of rows; ten years have 2,500 sessions and 520 reports. */
 const MAX_MOUNTED_ROWS = 100
 
-for (const path of ['/log', '/results']) {
+for (const [tab, path] of [['Log', '/log'], ['Results', '/results']]) {
   test(`${path} mounts a bounded number of rows with ten years of data`, async ({ page }) => {
-    await openApp(page, { scenario: 'ten-years', path })
+    // Unlike a phone, a browser reports no layout for a cell that only moves, so the list opens after the health read.
+    await openApp(page, { scenario: 'ten-years', path: '/settings' })
+    await expect(page.getByRole('button', { name: /Health access Connected/ })).toBeVisible({ timeout: 90_000 })
+    await clickTab(page, tab)
     const rows = page.getByRole('button')
     await expect(rows.nth(10)).toBeAttached()
     await page.clock.runFor(10_000)

@@ -32,8 +32,9 @@ export function useReportSoFar(): Report | null {
   return input && getReportSoFar(input)
 }
 
-/** Whether `report` has no health data only because the first read has not delivered any yet. */
+/** Whether `report` may lack data only because a read has not delivered it yet. */
 export function useIsAwaitingHealthData({ headline }: Report): boolean {
-  const isReadPending = useHealth(({ permission, progress, failure }) => progress !== null || (permission === null && failure === null))
-  return isReadPending && headline.kind === 'needs_data' && headline.shortage === 'no_health_data'
+  const isReadingHistory = useHealth(state => state.progress !== null)
+  const isFirstReadPending = useHealth(({ permission, failure }) => permission === null && failure === null)
+  return headline.kind === 'needs_data' && (isReadingHistory || (isFirstReadPending && headline.shortage === 'no_health_data'))
 }

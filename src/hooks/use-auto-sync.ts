@@ -1,15 +1,14 @@
 import NetInfo from '@react-native-community/netinfo'
 import { router } from 'expo-router'
 import { useEffect, useRef } from 'react'
-import { useStore } from 'zustand'
 import { useAccount } from './use-account'
-import { useStores } from './use-app-context'
 import { useForeground } from './use-foreground'
+import { useHasTimer } from './use-timer'
 
 /** Opens sign-in once per expiry and launch, and not before a running timer is saved or discarded. */
 function useExpiryPrompt(): void {
   const isExpired = useAccount(state => state.isExpired)
-  const hasTimer = useStore(useStores().timer, state => state.timer !== null)
+  const hasTimer = useHasTimer()
   const hasPromptedRef = useRef(false)
 
   useEffect(() => {

@@ -8,10 +8,14 @@ import { useHealth } from './use-health'
 import { useLogbook } from './use-logbook'
 import { useToday } from './use-today'
 
+function useIsReadingHistory(): boolean {
+  return useHealth(state => state.progress !== null)
+}
+
 /** Keeps its value during a read of history, so that reports are derived once at its end, not after every slice. */
 function useStableDays(): HealthDays {
   const days = useHealth(state => state.days)
-  const isReadingHistory = useHealth(state => state.progress !== null)
+  const isReadingHistory = useIsReadingHistory()
   const [stableDays, setStableDays] = useState(days)
   if (!isReadingHistory && stableDays !== days)
     setStableDays(days)
@@ -34,7 +38,7 @@ export function useReportSoFar(): Report | null {
 
 /** Whether `report` may lack data only because a read has not delivered it yet. */
 export function useIsAwaitingHealthData({ headline }: Report): boolean {
-  const isReadingHistory = useHealth(state => state.progress !== null)
+  const isReadingHistory = useIsReadingHistory()
   const isFirstReadPending = useHealth(({ permission, failure }) => permission === null && failure === null)
   return headline.kind === 'needs_data' && (isReadingHistory || (isFirstReadPending && headline.shortage === 'no_health_data'))
 }

@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/layout'
 import { Sheet } from '@/components/ui/sheet'
 import { useServices } from '@/hooks/use-app-context'
 import { usePreferences } from '@/hooks/use-preferences'
-import { useTimer } from '@/hooks/use-timer'
+import { useHasTimer } from '@/hooks/use-timer'
 import { trySave } from '@/lib/try-save'
 import { listUnreadableDocuments } from '@/stores/document-storage'
 
@@ -19,7 +19,7 @@ export function UnreadableDataSheet(): ReactNode {
   const [documents] = useState(() => [storage, healthStorage].flatMap(listUnreadableDocuments))
   const [isVisible, setIsVisible] = useState(documents.length > acknowledgedCount)
   // This sheet is above every screen, so it would cover a ringing alarm.
-  const hasTimer = useTimer(state => state.timer !== null)
+  const hasTimer = useHasTimer()
   const [shareError, setShareError] = useState<string>()
 
   function acknowledge(): void {

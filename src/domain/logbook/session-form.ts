@@ -24,7 +24,7 @@ export interface SessionFormContext {
   otherSessions: readonly Session[]
 }
 
-function toWallClockMs({ startedAt, utcOffsetMinutes }: SessionDraft): number {
+function toPickerTimeMs({ startedAt, utcOffsetMinutes }: SessionDraft): number {
   const startMs = Date.parse(startedAt)
   if (getUtcOffsetMinutes(startMs) === utcOffsetMinutes)
     return startMs
@@ -34,7 +34,7 @@ function toWallClockMs({ startedAt, utcOffsetMinutes }: SessionDraft): number {
 
 export function toSessionFormValues(draft: SessionDraft, unit: TemperatureUnit): SessionFormValues {
   return {
-    wallClockMs: toWallClockMs(draft),
+    wallClockMs: toPickerTimeMs(draft),
     sets: draft.sets,
     hotMinutes: String(draft.hotMinutes),
     coldMinutes: String(draft.coldMinutes),
@@ -47,7 +47,7 @@ export function toSessionFormValues(draft: SessionDraft, unit: TemperatureUnit):
 
 /** A session from another time zone keeps its offset when its time is edited. */
 function getStart(wallClockMs: number, initial: SessionDraft): Pick<SessionDraft, 'startedAt' | 'utcOffsetMinutes'> {
-  const initialWallClockMs = toWallClockMs(initial)
+  const initialWallClockMs = toPickerTimeMs(initial)
   if (wallClockMs === initialWallClockMs)
     return { startedAt: initial.startedAt, utcOffsetMinutes: initial.utcOffsetMinutes }
   const deviceOffset = getUtcOffsetMinutes(wallClockMs)

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
-import which from 'which'
+import { findChromium } from './scripts/find-chromium'
 
 const port = Number(process.env.E2E_PORT ?? 8181)
 
@@ -15,7 +15,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Helsinki',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'), args: ['--font-render-hinting=none'] },
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

@@ -1,6 +1,6 @@
 import path from 'node:path'
 import { chromium } from '@playwright/test'
-import which from 'which'
+import { findChromium } from './find-chromium'
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/assets/images')
 
@@ -53,7 +53,7 @@ const IMAGES = [
 ]
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') })
+  const browser = await chromium.launch({ executablePath: findChromium() })
   const page = await browser.newPage()
   for (const { fileName, sizePx, content } of IMAGES) {
     await page.setViewportSize({ width: sizePx, height: sizePx })
